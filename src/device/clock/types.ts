@@ -1,0 +1,5 @@
+import type { ClockReading } from '../../types/time';
+
+export interface Clock {
+  getNow(): ClockReading;
+}

@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+import type { Device } from './types';
+
+export const DeviceContext = createContext<Device | null>(null);
+
+export function useDevice(): Device {
+  const device = useContext(DeviceContext);
+  if (!device) throw new Error('useDevice must be called inside a DeviceContext provider');
+  return device;
+}

@@ -1,0 +1,10 @@
+/** Returns a number in [0, 1), like `Math.random`. */
+export type RandomSource = () => number;
+
+/** Returns a copy of `items` in uniformly random order. */
+export function shuffleItems<Item>(items: readonly Item[], getRandom: RandomSource): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: getRandom() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ item }) => item);
+}

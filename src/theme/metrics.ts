@@ -1,0 +1,17 @@
+export const spacing = { xs: 4, sm: 8, gap: 12, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+
+export const cornerRadius = { sm: 8, md: 12, lg: 16, xl: 20, pill: 999 } as const;
+
+export const durationMs = { fast: 120, normal: 200, slow: 320 } as const;
+
+/** Minimum width and height of a touch target, in points. */
+export const MIN_TARGET_SIZE = 44;
+
+/** Width of the single centred column on tablets. */
+export const MAX_CONTENT_WIDTH = 600;
+
+export const centredColumn = {
+  width: '100%',
+  maxWidth: MAX_CONTENT_WIDTH,
+  alignSelf: 'center',
+} as const;
