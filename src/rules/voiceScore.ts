@@ -29,7 +29,7 @@ export interface ReplyScore {
 }
 
 /** True when `transcript` ends with "?" or starts with a question opener or its contraction. */
-export function earnsQuestionBonus(transcript: string): boolean {
+function earnsQuestionBonus(transcript: string): boolean {
   const [firstWord = ''] = splitWords(transcript);
   return transcript.trimEnd().endsWith('?') || QUESTION_OPENER.test(firstWord);
 }
