@@ -11,7 +11,7 @@ const FORMAT_OPTIONS: Intl.DateTimeFormatOptions = {
 };
 
 /** Matches `FORMAT_OPTIONS` in en-US, for example "01/07/2027, 09:00". */
-const FORMATTED_PATTERN = /^(\d{2})\/(\d{2})\/(\d{4})\D+(\d{2}:\d{2})$/;
+const FORMATTED_PATTERN = /^(\d{2})\/(\d{2})\/(\d{4})\D+((?:[01]\d|2[0-3]):\d{2})$/;
 
 /** Returns null when `Intl` throws or its output is not a plausible Gregorian 24-hour time. */
 function getIntlOffsetMs(instant: Date): number | null {

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { AndroidImportance } from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { LocalTime } from '../../types/time';
@@ -35,7 +36,7 @@ async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: 'Daily reminder',
-    importance: Notifications.AndroidImportance.DEFAULT,
+    importance: AndroidImportance.DEFAULT,
     showBadge: false,
   });
 }
@@ -43,7 +44,7 @@ async function createAndroidChannel(): Promise<void> {
 async function isAndroidChannelBlocked(): Promise<boolean> {
   if (Platform.OS !== 'android') return false;
   const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
-  return channel?.importance === Notifications.AndroidImportance.NONE;
+  return channel?.importance === AndroidImportance.NONE;
 }
 
 async function hasPermission(): Promise<boolean> {
