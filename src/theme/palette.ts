@@ -19,13 +19,22 @@ export interface Palette extends Record<Tone, ToneColors> {
   onBrand: string;
   /** Streaks, XP and stars. */
   warmth: string;
-  onWarmth: string;
   /** The deep blue card that leads a screen. */
-  hero: { background: string; text: string; softText: string; button: string; onButton: string };
+  hero: {
+    background: string;
+    text: string;
+    softText: string;
+    button: string;
+    reward: string;
+    onReward: string;
+  };
+  onHeroButton: string;
   /** Secondary fill of illustrations, and the strokes drawn on it. */
   illustration: { fill: string; stroke: string };
   backdrop: string;
   shadow: string;
+  /** Shadow of elements that float above the screen. */
+  strongShadow: string;
 }
 
 export const lightPalette: Palette = {
@@ -39,7 +48,6 @@ export const lightPalette: Palette = {
   ownBubble: '#d6e8ff',
   onBrand: '#ffffff',
   warmth: '#f59e0b',
-  onWarmth: '#111827',
   brand: { foreground: '#14207a', tint: '#e3e8ff' },
   accent: { foreground: '#1565c0', tint: '#e3f2fd' },
   good: { foreground: '#065f46', tint: '#dcfce7' },
@@ -51,11 +59,14 @@ export const lightPalette: Palette = {
     text: '#ffffff',
     softText: '#c9d3ff',
     button: '#ffffff',
-    onButton: '#14207a',
+    reward: '#fbbf24',
+    onReward: '#111827',
   },
+  onHeroButton: '#14207a',
   illustration: { fill: '#60a5fa', stroke: '#14207a' },
   backdrop: 'rgba(11, 18, 64, 0.45)',
   shadow: 'rgba(17, 24, 39, 0.08)',
+  strongShadow: 'rgba(17, 24, 39, 0.2)',
 };
 
 export const darkPalette: Palette = {
@@ -69,7 +80,6 @@ export const darkPalette: Palette = {
   ownBubble: '#1a3658',
   onBrand: '#0b1240',
   warmth: '#fbbf24',
-  onWarmth: '#111827',
   brand: { foreground: '#9db2ff', tint: '#1a2744' },
   accent: { foreground: '#7ab6fb', tint: '#172a45' },
   good: { foreground: '#86efac', tint: '#052e16' },
@@ -77,7 +87,9 @@ export const darkPalette: Palette = {
   weak: { foreground: '#fca5a5', tint: '#450a0a' },
   neutral: { foreground: '#a8b0bc', tint: '#2a2a32' },
   hero: { ...lightPalette.hero, background: '#232f86' },
+  onHeroButton: '#14207a',
   illustration: { fill: '#3b82f6', stroke: '#0b1240' },
   backdrop: 'rgba(0, 0, 0, 0.65)',
   shadow: 'rgba(0, 0, 0, 0.35)',
+  strongShadow: 'rgba(0, 0, 0, 0.7)',
 };

@@ -42,3 +42,6 @@ export type Appearance = (typeof APPEARANCES)[number];
 /** Semantic colour pairs (foreground and tint) defined by the theme. */
 export const TONES = ['brand', 'accent', 'good', 'okay', 'weak', 'neutral'] as const;
 export type Tone = (typeof TONES)[number];
+
+export const COMFORT_LEVELS = [1, 2, 3, 4, 5] as const;
+export type Comfort = (typeof COMFORT_LEVELS)[number];

@@ -3,6 +3,7 @@ import type {
   Appearance,
   AttemptMode,
   AttemptStatus,
+  Comfort,
   Goal,
   InputMethod,
   QuizKind,
@@ -102,11 +103,11 @@ export interface ChallengeDay {
   note: string | null;
   doneAt: Timestamp | null;
   isGentler: boolean;
-  /** 1 to 5, recorded before the challenge. */
-  expectedComfort: number | null;
+  /** Recorded before the challenge. */
+  expectedComfort: Comfort | null;
   fear: string | null;
-  /** 1 to 5, recorded with `done`. */
-  actualComfort: number | null;
+  /** Recorded with `done`. */
+  actualComfort: Comfort | null;
 }
 
 export interface JournalEntry {
@@ -116,8 +117,7 @@ export interface JournalEntry {
   who: string | null;
   wentWell: string;
   improve: string;
-  /** 1 to 5. */
-  comfort: number;
+  comfort: Comfort;
   techniqueLessonIds: string[];
   createdAt: Timestamp;
   updatedAt: Timestamp;
@@ -154,7 +154,7 @@ export interface JournalFormValues {
   who: string;
   wentWell: string;
   improve: string;
-  comfort: number | null;
+  comfort: Comfort | null;
   techniqueLessonIds: string[];
 }
 

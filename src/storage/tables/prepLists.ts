@@ -1,0 +1,23 @@
+import type { PrepList } from '../../types/records';
+import type { SqlConnection } from '../connection';
+import { createRecordTable } from '../recordTable';
+
+export function createPrepListsTable(connection: SqlConnection) {
+  const table = createRecordTable<PrepList>(connection, {
+    name: 'prep_lists',
+    primaryKey: 'id',
+    columns: {
+      id: 'plain',
+      name: 'plain',
+      topicIds: 'json',
+      createdAt: 'plain',
+      eventType: 'plain',
+      notes: 'plain',
+    },
+  });
+
+  return {
+    ...table.bulkOperations,
+    saveList: table.upsertOne,
+  };
+}

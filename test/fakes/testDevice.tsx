@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import { TextInput } from 'react-native';
+
+import { createFakeClock } from './fakeClock';
+import { createFakeFiles } from './fakeFiles';
+import { createFakeReminders } from './fakeReminders';
+import { createFakeSpeech } from './fakeSpeech';
+
+/** A Lehmer generator, so that shuffles repeat between runs. */
+export function createSeededRandom(seed = 20270108) {
+  let state = seed;
+  return () => {
+    state = (state * 48271) % 2147483647;
+    return state / 2147483647;
+  };
+}
+
+/** Set its value with `fireEvent.changeText(screen.getByLabelText(label), value)`. */
+function FakeDateTimeInput({ label, value, onChange }) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+/** A `Device` of stand-ins. `time` is wall-clock time in `zone`; the default is a Friday. */
+export function createTestDevice({ time = '2027-01-08T10:00', zone = 'Europe/London' } = {}) {
+  return {
+    clock: createFakeClock(time, zone),
+    createId: randomUUID,
+    getRandom: createSeededRandom(),
+    speech: createFakeSpeech(),
+    reminders: createFakeReminders(),
+    files: createFakeFiles(),
+    haptics: { playEffect: jest.fn() },
+    DateTimeInput: FakeDateTimeInput,
+    openSystemSettings: jest.fn(async () => undefined),
+    setSystemAppearance: jest.fn(),
+    // Never resolves: Skia's drawing is tested in Chromium, and a chart's text needs no engine.
+    loadChartEngine: () => new Promise<void>(() => undefined),
+  };
+}
