@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useDevice } from '../device/deviceContext';
+import { useStoreDispatch } from '../store/hooks';
+import { syncReminder } from '../store/thunks/reminder';
+import { checkSpeechAvailability } from '../store/thunks/speechAvailability';
+import { refreshToday } from '../store/thunks/today';
+
+/** Polling, unlike a timer set for midnight, also follows changes of clock and zone. */
+const CLOCK_POLL_INTERVAL_MS = 15_000;
+
+/**
+ * Keeps the store in step with the date, notification permission and speech support.
+ * A failed step needs no message, because the next poll, foreground or launch repeats it.
+ */
+export function useDeviceSync(): void {
+  const dispatch = useStoreDispatch();
+  const { files } = useDevice();
+
+  useEffect(() => {
+    function checkClock() {
+      void Promise.allSettled([dispatch(refreshToday())]);
+    }
+    function checkCapabilities() {
+      void Promise.allSettled([dispatch(syncReminder()), dispatch(checkSpeechAvailability())]);
+    }
+
+    checkCapabilities();
+    void Promise.allSettled([files.deleteExportFiles()]);
+    const pollTimer = setInterval(checkClock, CLOCK_POLL_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'active') return;
+      checkClock();
+      checkCapabilities();
+    });
+    return () => {
+      clearInterval(pollTimer);
+      subscription.remove();
+    };
+  }, [dispatch, files]);
+}

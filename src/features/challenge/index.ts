@@ -1,0 +1,2 @@
+export { ChallengeScreen } from './screens/ChallengeScreen';
+export { ChallengeHistoryScreen } from './screens/ChallengeHistoryScreen';

@@ -1,0 +1,9 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function ChallengeScreen() {
+  return (
+    <ScreenLayout title="Challenge" exitButton="back">
+      {null}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,83 @@
+import { Column, FieldError, Row, Text, Touchable } from '../../../components/ui';
+import { useHaptics } from '../../../store/hooks';
+import { cornerRadius, createStyleHook, layoutStyles, spacing } from '../../../theme';
+import { COMFORT_LEVELS, type Comfort } from '../../../types/enums';
+import { ComfortFace } from './ComfortFace';
+
+export const COMFORT_LABELS: Record<Comfort, string> = {
+  1: 'Very uneasy',
+  2: 'Uneasy',
+  3: 'All right',
+  4: 'Comfortable',
+  5: 'Very comfortable',
+};
+
+interface ComfortScaleProps {
+  label: string;
+  value: Comfort | null;
+  error?: string;
+  onChange(comfort: Comfort): void;
+}
+
+/** A rating from 1 to 5, as a row of mood icons. */
+export function ComfortScale({ label, value, error, onChange }: ComfortScaleProps) {
+  const styles = useStyles();
+  const playHaptic = useHaptics();
+
+  function selectComfort(comfort: Comfort) {
+    playHaptic('selection');
+    onChange(comfort);
+  }
+
+  return (
+    <Column gap="xs">
+      <Text variant="label">{label}</Text>
+      <Row role="radiogroup" aria-label={label} gap="xs">
+        {COMFORT_LEVELS.map((comfort) => (
+          <Touchable
+            key={comfort}
+            role="radio"
+            aria-label={`${comfort}, ${COMFORT_LABELS[comfort]}`}
+            aria-checked={comfort === value}
+            onPress={() => selectComfort(comfort)}
+            style={[styles.option, comfort === value && styles.selected]}
+          >
+            <ComfortFace comfort={comfort} size={36} />
+            <Text variant="label" color={comfort === value ? 'brand' : 'softText'}>
+              {comfort}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+      {value === null ? (
+        <Row aria-hidden justify="space-between" align="flex-start">
+          <Text variant="caption" color="softText" style={layoutStyles.shrink}>
+            {COMFORT_LABELS[1]}
+          </Text>
+          <Text variant="caption" color="softText" align="right" style={layoutStyles.shrink}>
+            {COMFORT_LABELS[5]}
+          </Text>
+        </Row>
+      ) : (
+        <Text aria-hidden variant="label" color="brand" align="center">
+          {COMFORT_LABELS[value]}
+        </Text>
+      )}
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  option: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: cornerRadius.md,
+  },
+  selected: { borderColor: palette.brand.foreground },
+}));

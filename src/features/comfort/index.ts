@@ -1,0 +1,2 @@
+export { ComfortFace } from './components/ComfortFace';
+export { COMFORT_LABELS, ComfortScale } from './components/ComfortScale';

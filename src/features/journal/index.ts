@@ -1,0 +1,2 @@
+export { JournalScreen } from './screens/JournalScreen';
+export { JournalEditorScreen } from './screens/JournalEditorScreen';

@@ -1,0 +1,9 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function JournalEditorScreen() {
+  return (
+    <ScreenLayout title="JournalEditor" exitButton="back">
+      {null}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,5 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function JournalScreen() {
+  return <ScreenLayout title="Journal">{null}</ScreenLayout>;
+}

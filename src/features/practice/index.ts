@@ -1,0 +1,2 @@
+export { PracticeScreen } from './screens/PracticeScreen';
+export { QuickHelpScreen } from './screens/QuickHelpScreen';

@@ -1,0 +1,3 @@
+export { SettingsScreen } from './screens/SettingsScreen';
+export { AboutScreen } from './screens/AboutScreen';
+export { SourcesScreen } from './screens/SourcesScreen';

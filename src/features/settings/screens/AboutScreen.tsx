@@ -1,0 +1,9 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function AboutScreen() {
+  return (
+    <ScreenLayout title="About" exitButton="back">
+      {null}
+    </ScreenLayout>
+  );
+}

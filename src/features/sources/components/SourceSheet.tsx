@@ -1,0 +1,42 @@
+import { BottomSheet, Column, Overline, Row, Tag, Text } from '../../../components/ui';
+import { formatShortCitation } from '../../../content/sources';
+import type { Source } from '../../../content/types';
+
+const KIND_LABELS: Record<Source['kind'], string> = {
+  study: 'Study',
+  'meta-analysis': 'Review of many studies',
+  theory: 'Theory',
+  book: 'Book',
+};
+
+/** Only empirical work is said to have found something. */
+export function getFindingHeading({ kind }: Source): string {
+  return kind === 'study' || kind === 'meta-analysis' ? 'What it found' : 'What it says';
+}
+
+export function SourceSheet({ source, onClose }: { source: Source; onClose(): void }) {
+  return (
+    <BottomSheet title={formatShortCitation(source)} onClose={onClose}>
+      <Row>
+        <Tag icon="library" tone="accent" label={KIND_LABELS[source.kind]} />
+      </Row>
+      <Column gap="xs">
+        <Overline>{getFindingHeading(source)}</Overline>
+        <Text variant="message">{source.finding}</Text>
+      </Column>
+      <Column gap="xs">
+        <Overline>Its limits</Overline>
+        <Text variant="message">{source.limits}</Text>
+      </Column>
+      <Column gap="xs">
+        <Overline>Reference</Overline>
+        <Text selectable variant="label">
+          {source.title}
+        </Text>
+        <Text selectable variant="caption" color="softText">
+          {source.authors} ({source.year}). {source.venue}.{source.doi && ` DOI ${source.doi}`}
+        </Text>
+      </Column>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { getFindingHeading, SourceSheet } from './components/SourceSheet';

@@ -1,0 +1,3 @@
+export { TopicsScreen } from './screens/TopicsScreen';
+export { PrepListsScreen } from './screens/PrepListsScreen';
+export { PocketCardScreen } from './screens/PocketCardScreen';

@@ -1,0 +1,9 @@
+import { ScreenLayout } from '../../../components/ui';
+
+export function TopicsScreen() {
+  return (
+    <ScreenLayout title="Topics" exitButton="back">
+      {null}
+    </ScreenLayout>
+  );
+}
