@@ -1,12 +1,13 @@
 /** Functions that run inside the page, so each must be self-contained. */
 
 /**
- * Approximates the system's 200% text size, or undoes it. Icons, tab labels and text inside
- * graphics are skipped, because the app caps their scale on a phone.
+ * Approximates the system's 200% text size, or undoes it. Icons, screen titles, tab labels and text
+ * inside graphics are skipped, because the app caps their scale on a phone.
  */
 export function setDoubledText(isDoubled) {
   const selector = '[dir="auto"], input, textarea';
-  const cappedSelector = '[role="tablist"], [role="figure"], [aria-label^="Score:"]';
+  const cappedSelector =
+    '[data-testid="screen-title"], [role="tablist"], [role="figure"], [aria-label^="Score:"]';
   for (const element of document.querySelectorAll(selector)) {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     if (fontFamily.includes('ionicons') || element.closest(cappedSelector)) continue;

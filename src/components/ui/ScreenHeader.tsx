@@ -11,6 +11,9 @@ const EXIT_BUTTONS = {
   close: { icon: 'close', label: 'Close' },
 } as const;
 
+/** Like the system's navigation bars, the title grows less than body text, to leave room for it. */
+const MAX_TITLE_SCALE = 1.3;
+
 export interface ScreenHeaderProps {
   title: string;
   /** The button that leaves the screen. Omitted on the first screen of a tab. */
@@ -31,7 +34,15 @@ export function ScreenHeader({ title, exitButton, onExit, action }: ScreenHeader
           <IconButton {...EXIT_BUTTONS[exitButton]} onPress={onExit ?? navigation.goBack} />
         )}
       </View>
-      <Text role="heading" variant="titleSmall" color="brand" align="center" style={styles.title}>
+      <Text
+        role="heading"
+        variant="titleSmall"
+        color="brand"
+        align="center"
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        testID="screen-title"
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={styles.side}>{action && <IconButton {...action} />}</View>

@@ -26,6 +26,7 @@ export { StepBar } from './StepBar';
 export { SwitchRow } from './SwitchRow';
 export { Tag } from './Tag';
 export { Text } from './Text';
+export { TextEditSheet } from './TextEditSheet';
 export { ToastOutlet } from './toast/ToastOutlet';
 export { ToastProvider, useToast } from './toast/ToastProvider';
 export { Touchable } from './Touchable';

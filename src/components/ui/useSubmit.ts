@@ -38,8 +38,7 @@ export function useSubmit<Arguments extends unknown[]>(
       } catch {
         errorToast.current = {
           message: failureMessage,
-          isError: true,
-          action: { label: 'Retry', onPress: () => void submitAction(...args) },
+          onRetry: () => void submitAction(...args),
         };
         showToast(errorToast.current);
       } finally {

@@ -1,1 +1,2 @@
+export { ExportPrompt } from './components/ExportPrompt';
 export { RestoreScreen } from './screens/RestoreScreen';

@@ -4,9 +4,8 @@ const TOAST_DURATION_MS = 4000;
 
 export interface Toast {
   message: string;
-  isError?: boolean;
-  /** A toast with an action stays until it is used or dismissed. */
-  action?: { label: string; onPress(): void };
+  /** Makes it an error toast, which stays until the learner retries or dismisses it. */
+  onRetry?(): void;
 }
 
 interface ToastControls {
@@ -39,7 +38,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 
   useEffect(() => {
-    if (!toast || toast.action) return;
+    if (!toast || toast.onRetry) return;
     const timer = setTimeout(() => controls.hideToast(toast), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, controls]);
