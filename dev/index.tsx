@@ -14,4 +14,4 @@ async function startApp(): Promise<void> {
   registerRootComponent(() => <App device={browserDevice} databaseFile={databaseFile} />);
 }
 
-void startApp();
+startApp().catch((error: unknown) => showStatusMessage(String(error)));

@@ -1,19 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { TextInput } from 'react-native';
 
+import { createSeededRandom } from '../../dev/samples/seededRandom';
 import { createFakeClock } from './fakeClock';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeReminders } from './fakeReminders';
 import { createFakeSpeech } from './fakeSpeech';
-
-/** A Lehmer generator, so that shuffles repeat between runs. */
-export function createSeededRandom(seed = 20270108) {
-  let state = seed;
-  return () => {
-    state = (state * 48271) % 2147483647;
-    return state / 2147483647;
-  };
-}
 
 /** Set its value with `fireEvent.changeText(screen.getByLabelText(label), value)`. */
 function FakeDateTimeInput({ label, value, onChange }) {
