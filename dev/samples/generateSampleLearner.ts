@@ -61,6 +61,9 @@ function addActivities(day: SampleDay, plan: SamplePlan, activeDayIndex: number)
   addShare(addPrepList, plan.prepListCount);
   addShare(addChallenge, plan.challengeCount);
   addShare(addJournalEntry, plan.entryCount);
+
+  const hasXp = day.data.xpEvents.at(-1)?.localDate === day.date;
+  if (!hasXp) addChallenge(day);
 }
 
 /** Generates a history that ends the day before `today`. Badges are left for the app to award. */

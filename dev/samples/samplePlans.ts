@@ -7,6 +7,7 @@ export interface SamplePlan {
   lessonCount: number;
   /** Lessons are spread over only this many active days, starting with the first. */
   lessonDayCount: number;
+  /** A minimum: an active day that earns no other XP also gets its challenge. */
   challengeCount: number;
   entryCount: number;
   attemptCount: number;
@@ -21,7 +22,7 @@ export const SAMPLE_PLANS = {
     restDayIndexes: [4, 11, 12, 19, 27, 35],
     lessonCount: 13,
     lessonDayCount: 36,
-    challengeCount: 22,
+    challengeCount: 14,
     entryCount: 24,
     attemptCount: 16,
     quizCount: 14,
