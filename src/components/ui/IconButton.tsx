@@ -14,6 +14,10 @@ export interface IconButtonProps {
   color?: ForegroundColor;
   isTinted?: boolean;
   isDisabled?: boolean;
+  /** When defined, the button is a checkbox in this state. */
+  isChecked?: boolean;
+  /** Define it when the button shows and hides other content. */
+  isExpanded?: boolean;
 }
 
 export function IconButton({
@@ -23,11 +27,16 @@ export function IconButton({
   color,
   isTinted = false,
   isDisabled = false,
+  isChecked,
+  isExpanded,
 }: IconButtonProps) {
   const palette = usePalette();
   return (
     <Touchable
+      role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-label={label}
+      aria-checked={isChecked}
+      aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={onPress}
       style={[

@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Column } from './Flex';
 import { LabelledInput, type LabelledInputProps } from './LabelledInput';
 import { Notice } from './Notice';
+import { Text } from './Text';
 import { useSubmit } from './useSubmit';
 
 interface TextEditSheetProps extends Pick<
@@ -12,6 +14,8 @@ interface TextEditSheetProps extends Pick<
   'label' | 'placeholder' | 'multiline' | 'autoCapitalize'
 > {
   title: string;
+  /** Guidance shown above the field. */
+  description?: string;
   initialText?: string;
   /** Returns the message to show beside the field, or undefined when `text` is valid. */
   validateText(text: string): string | undefined;
@@ -24,6 +28,7 @@ interface TextEditSheetProps extends Pick<
 /** Edits one piece of text. Closing it with unsaved changes asks first. */
 export function TextEditSheet({
   title,
+  description,
   initialText = '',
   validateText,
   onSave,
@@ -43,13 +48,21 @@ export function TextEditSheet({
     onClose();
   });
 
+  function askBeforeClosing() {
+    // On a small phone the keyboard would push the question and its buttons out of view.
+    Keyboard.dismiss();
+    setIsConfirmingClose(true);
+  }
+
   return (
-    <BottomSheet title={title} onClose={isChanged ? () => setIsConfirmingClose(true) : onClose}>
+    <BottomSheet title={title} onClose={isChanged ? askBeforeClosing : onClose}>
+      {description !== undefined && <Text color="softText">{description}</Text>}
       <LabelledInput
         {...inputProps}
         autoFocus
         value={text}
         onChangeText={setText}
+        returnKeyType={inputProps.multiline ? 'default' : 'done'}
         onSubmitEditing={inputProps.multiline ? undefined : () => saveText()}
         error={hasSubmitted || text.trim() !== '' ? error : undefined}
       />

@@ -18,6 +18,7 @@ export { MessageBubble } from './MessageBubble';
 export { MultipleChoice } from './MultipleChoice';
 export { Notice } from './Notice';
 export { Overline } from './Overline';
+export { PhraseList } from './PhraseList';
 export { ProgressBar } from './ProgressBar';
 export { QueryFallback } from './QueryFallback';
 export { ScoreRing } from './ScoreRing';
