@@ -22,7 +22,7 @@ test('the hub offers every kind of practice', async () => {
 
 test('without on-device recognition, voice practice is hidden and typing remains', async () => {
   const device = createTestDevice();
-  device.speech.setAvailability({ isAvailable: false, reason: 'unsupported' });
+  device.speech.setAvailability({ isAvailable: false, reason: 'no_on_device_recognizer' });
   const app = await renderApp({ device });
   await app.openTab('Practice');
   expect(screen.queryByRole('button', { name: 'Voice practice' })).toBeNull();
