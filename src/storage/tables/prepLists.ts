@@ -19,5 +19,8 @@ export function createPrepListsTable(connection: SqlConnection) {
   return {
     ...table.bulkOperations,
     saveList: table.upsertOne,
+    findById: (id: string) => table.selectOne('WHERE id = ?', [id]),
+    listNewest: (limit: number) => table.selectMany('ORDER BY createdAt DESC, id LIMIT ?', [limit]),
+    deleteById: (id: string) => table.deleteMany('WHERE id = ?', [id]),
   };
 }

@@ -1,9 +1,84 @@
-import { ScreenLayout } from '../../../components/ui';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-export function TopicsScreen() {
+import { ScreenLayout, Text } from '../../../components/ui';
+import type { Topic } from '../../../content/types';
+import { spacing } from '../../../theme';
+import type { RootScreenProps } from '../../../types/routes';
+import { DrawControls } from '../components/DrawControls';
+import { CreateListSheet } from '../components/PrepListSheets';
+import { SaveStarsFooter } from '../components/SaveStarsFooter';
+import { TopicCard } from '../components/TopicCard';
+import { UnsavedStarsGuard } from '../components/UnsavedStarsGuard';
+import { useTopicDraw } from '../hooks/useTopicDraw';
+import { useTopicStars } from '../hooks/useTopicStars';
+
+export function TopicsScreen({ navigation, route }: RootScreenProps<'Topics'>) {
+  const initialEventType = route.params?.eventType ?? 'general';
+  const { eventType, count, topics, setCount, redrawTopics } = useTopicDraw(initialEventType);
+  const { stars, setTopicStarred } = useTopicStars(eventType);
+  const [isNameSheetOpen, setIsNameSheetOpen] = useState(false);
+  const [savedListId, setSavedListId] = useState<string | null>(null);
+  const starredTopics = stars.map(({ topic }) => topic);
+  const earlierStarredTopics = starredTopics.filter((topic) => !topics.includes(topic));
+
+  // Runs as an effect because the guard must render with no unsaved stars before the screen closes.
+  useEffect(() => {
+    if (savedListId) navigation.replace('PocketCard', { prepListId: savedListId });
+  }, [navigation, savedListId]);
+
+  function renderTopic(topic: Topic) {
+    return (
+      <TopicCard
+        key={topic.id}
+        topic={topic}
+        isStarred={starredTopics.includes(topic)}
+        onChangeStarred={setTopicStarred}
+      />
+    );
+  }
+
   return (
-    <ScreenLayout title="Topics" exitButton="back">
-      {null}
-    </ScreenLayout>
+    <>
+      <ScreenLayout
+        title="Topics"
+        exitButton="back"
+        action={{
+          icon: 'bookmarks-outline',
+          label: 'Open prep lists',
+          onPress: () => navigation.navigate('PrepLists'),
+        }}
+        isFooterRaised
+        footer={
+          <SaveStarsFooter starCount={stars.length} onSave={() => setIsNameSheetOpen(true)} />
+        }
+      >
+        <DrawControls
+          eventType={eventType}
+          count={count}
+          onChangeCount={setCount}
+          onRedraw={redrawTopics}
+        />
+        {topics.map(renderTopic)}
+        {earlierStarredTopics.length > 0 && (
+          <Text role="heading" variant="heading" style={styles.sectionHeading}>
+            Starred earlier
+          </Text>
+        )}
+        {earlierStarredTopics.map(renderTopic)}
+      </ScreenLayout>
+      {isNameSheetOpen && (
+        <CreateListSheet
+          stars={stars}
+          onCreated={setSavedListId}
+          onClose={() => setIsNameSheetOpen(false)}
+        />
+      )}
+      <UnsavedStarsGuard starCount={savedListId ? 0 : stars.length} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  sectionHeading: { marginTop: spacing.sm },
+});

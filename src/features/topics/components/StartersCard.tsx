@@ -1,0 +1,53 @@
+import { Card, Column, Icon, Row, Text } from '../../../components/ui';
+import { findTopics } from '../../../content/topics';
+import { formatCount } from '../../../lib/text';
+import { createStyleHook, layoutStyles, spacing } from '../../../theme';
+import type { PrepList } from '../../../types/records';
+import { formatListSummary } from '../lib/formatListSummary';
+
+export function StartersCard({ prepList }: { prepList: PrepList }) {
+  const styles = useStyles();
+  const topics = findTopics(prepList.topicIds);
+  const missingCount = prepList.topicIds.length - topics.length;
+
+  return (
+    <Card style={styles.card}>
+      <Text role="heading" variant="overline" style={styles.softText}>
+        {formatListSummary(prepList)}
+      </Text>
+      <Column gap="lg">
+        {topics.map(({ id, starter, followUp }) => (
+          <Column
+            key={id}
+            accessible
+            role="group"
+            aria-label={`${starter} Follow up: ${followUp}`}
+            gap="xs"
+          >
+            <Text variant="title" style={styles.starter}>
+              {starter}
+            </Text>
+            <Row align="flex-start">
+              <Icon name="return-down-forward" size={22} color="warmth" />
+              <Text variant="reading" style={[layoutStyles.fill, styles.softText]}>
+                {followUp}
+              </Text>
+            </Row>
+          </Column>
+        ))}
+        {missingCount > 0 && (
+          <Text style={styles.softText}>
+            This version of Thaw doesn't include {formatCount(missingCount, 'topic')} that you
+            saved.
+          </Text>
+        )}
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  card: { paddingBottom: spacing.lg, backgroundColor: palette.hero.background },
+  starter: { color: palette.hero.text },
+  softText: { color: palette.hero.softText },
+}));
