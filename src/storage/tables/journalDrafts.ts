@@ -22,5 +22,14 @@ export function createJournalDraftsTable(connection: SqlConnection) {
   return {
     ...table.bulkOperations,
     saveDraft: table.upsertOne,
+    findByEntryId: (entryId: string) => table.selectOne('WHERE entryId = ?', [entryId]),
+    deleteByEntryId: (entryId: string) => table.deleteMany('WHERE entryId = ?', [entryId]),
+    listLatest: (limit: number) => table.selectMany('ORDER BY updatedAt DESC LIMIT ?', [limit]),
+    /** The latest draft that is not an edit of a saved entry. */
+    findLatestWithoutEntry: () =>
+      table.selectOne(
+        `WHERE NOT EXISTS (SELECT 1 FROM journal_entries WHERE id = entryId)
+         ORDER BY updatedAt DESC`,
+      ),
   };
 }

@@ -1,7 +1,13 @@
+import { normalizeSearchText, splitSearchTerms } from '../../lib/searchText';
+import type { PageRequest } from '../../types/paging';
 import type { JournalEntry } from '../../types/records';
-import { normalizeSearchText } from '../../lib/searchText';
 import type { SqlConnection } from '../connection';
 import { createRecordTable } from '../recordTable';
+
+/** Takes a JSON array of terms. Unlike LIKE, `instr` has no wildcard characters. */
+const CONTAINS_EVERY_TERM =
+  'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(searchText, value) = 0)';
+const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC, id DESC';
 
 export function createJournalEntriesTable(connection: SqlConnection) {
   const table = createRecordTable<JournalEntry>(connection, {
@@ -28,5 +34,18 @@ export function createJournalEntriesTable(connection: SqlConnection) {
   return {
     ...table.bulkOperations,
     saveEntry: table.upsertOne,
+    findById: (id: string) => table.selectOne('WHERE id = ?', [id]),
+    deleteById: (id: string) => table.deleteMany('WHERE id = ?', [id]),
+
+    /** Newest first. A blank `searchText` matches every entry. */
+    listPage(searchText: string, { lastItem, limit }: PageRequest<JournalEntry>) {
+      const termsJson = JSON.stringify(splitSearchTerms(searchText));
+      const cursorCondition = lastItem ? 'AND (date, createdAt, id) < (?, ?, ?)' : '';
+      const cursor = lastItem ? [lastItem.date, lastItem.createdAt, lastItem.id] : [];
+      return table.selectMany(
+        `WHERE ${CONTAINS_EVERY_TERM} ${cursorCondition} ${NEWEST_FIRST} LIMIT ?`,
+        [termsJson, ...cursor, limit],
+      );
+    },
   };
 }

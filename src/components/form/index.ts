@@ -1,0 +1,4 @@
+export { AutosaveGuard } from './AutosaveGuard';
+export { FormField } from './FormField';
+export { FormScrollView } from './FormScrollView';
+export { FormTextField } from './FormTextField';

@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { createAutosave, type Autosave } from './autosave';
+import type { Form } from './form';
+
+/**
+ * Saves `form` shortly after a change and when the app leaves the foreground, without re-rendering
+ * the caller. Only the first render's arguments are used. `AutosaveGuard` saves on navigation.
+ */
+export function useAutosave<Values>(
+  form: Form<Values>,
+  saveValues: (values: Values) => Promise<boolean>,
+): Autosave {
+  const [autosave] = useState(() => createAutosave(form.getValues, saveValues));
+
+  useEffect(() => {
+    const unsubscribeFromForm = form.subscribe(autosave.scheduleSave);
+    const appStateSubscription = AppState.addEventListener('change', (status) => {
+      if (status !== 'active') void autosave.flushChanges();
+    });
+    return () => {
+      unsubscribeFromForm();
+      appStateSubscription.remove();
+      autosave.cancelScheduledSave();
+    };
+  }, [autosave, form]);
+
+  return autosave;
+}
