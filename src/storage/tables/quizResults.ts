@@ -12,5 +12,7 @@ export function createQuizResultsTable(connection: SqlConnection) {
   return {
     ...table.bulkOperations,
     saveResult: table.upsertOne,
+    findById: (id: string) => table.selectOne('WHERE id = ?', [id]),
+    findBestGame: () => table.selectOne(`WHERE kind = 'open_closed' ORDER BY correct DESC`),
   };
 }
