@@ -7,14 +7,18 @@ interface ResultCardProps {
   score: number;
   maxScore: number;
   headline: string;
-  earnedXp: number;
+  /** Undefined until the result has been saved. */
+  earnedXp: number | undefined;
   /** Further tags, shown beside the XP. */
   children?: ReactNode;
 }
 
 /** The score and XP at the top of a scenario, quiz or game result. */
 export function ResultCard({ score, maxScore, headline, earnedXp, children }: ResultCardProps) {
-  useAnnouncement(`${headline}. ${score} of ${maxScore}. ${earnedXp} XP earned.`);
+  const isSaved = earnedXp !== undefined;
+  useAnnouncement(
+    isSaved ? `${headline}. ${score} of ${maxScore}. ${earnedXp} XP earned.` : undefined,
+  );
   return (
     <Card style={styles.card}>
       <ScoreRing score={score} maxScore={maxScore} />
@@ -22,7 +26,9 @@ export function ResultCard({ score, maxScore, headline, earnedXp, children }: Re
         {headline}
       </Text>
       <Row justify="center" canWrap>
-        <Tag icon="flash" tone={earnedXp > 0 ? 'okay' : 'neutral'} label={`+${earnedXp} XP`} />
+        {isSaved && (
+          <Tag icon="flash" tone={earnedXp > 0 ? 'okay' : 'neutral'} label={`+${earnedXp} XP`} />
+        )}
         {children}
       </Row>
     </Card>

@@ -1,0 +1,61 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { listGameQuestions } from '../../../content/gameQuestions';
+import type { Clock } from '../../../device/clock/types';
+import { useDevice } from '../../../device/deviceContext';
+import { shuffleItems } from '../../../lib/random';
+import type { GameAnswer } from '../../../rules/game';
+import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
+import {
+  gameCardAnswered,
+  gamePaused,
+  gameResumed,
+  gameSessionReset,
+  gameStarted,
+  gameTimerTicked,
+  selectGameStatus,
+} from '../../../store/slices/gameSessionSlice';
+
+const TICK_INTERVAL_MS = 250;
+
+function getEpochMs(clock: Clock): number {
+  return Date.parse(clock.getNow().timestamp);
+}
+
+/** Runs the game's timer and pauses it outside the foreground. The session resets on unmount. */
+export function useGameSession() {
+  const dispatch = useStoreDispatch();
+  const { clock, createId, getRandom } = useDevice();
+  const status = useStoreSelector(selectGameStatus);
+
+  useEffect(() => {
+    if (status !== 'playing') return;
+    const timer = setInterval(() => dispatch(gameTimerTicked(getEpochMs(clock))), TICK_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', (appStatus) => {
+      if (appStatus !== 'active') dispatch(gamePaused());
+    });
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [clock, dispatch, status]);
+
+  useEffect(() => {
+    return () => {
+      dispatch(gameSessionReset());
+    };
+  }, [dispatch]);
+
+  return {
+    status,
+    startGame() {
+      const deck = shuffleItems(listGameQuestions(), getRandom);
+      dispatch(gameStarted({ resultId: createId(), deck, nowMs: getEpochMs(clock) }));
+    },
+    answerCard: (cardIndex: number, answer: GameAnswer) =>
+      dispatch(gameCardAnswered({ cardIndex, answer })),
+    pauseGame: () => dispatch(gamePaused()),
+    resumeGame: () => dispatch(gameResumed(getEpochMs(clock))),
+  };
+}
