@@ -1,6 +1,7 @@
 import {
   createContext,
   useContext,
+  useEffect,
   useMemo,
   useRef,
   type ComponentRef,
@@ -27,8 +28,14 @@ export function useFieldScroller(): FieldScroller {
   return scroller;
 }
 
+interface FormScrollViewProps {
+  /** Changing it scrolls back to the top, unless a text field has focus. */
+  scrollKey?: string;
+  children: ReactNode;
+}
+
 /** The scrolling body of a form. Use it in a `ScreenLayout` with `isScrollable={false}`. */
-export function FormScrollView({ children }: { children: ReactNode }) {
+export function FormScrollView({ scrollKey, children }: FormScrollViewProps) {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const contentRef = useRef<FieldView>(null);
   const focusedField = useRef<FieldView>(null);
@@ -57,6 +64,10 @@ export function FormScrollView({ children }: { children: ReactNode }) {
 
     return { scrollToField, setFocusedField };
   }, []);
+
+  useEffect(() => {
+    if (!focusedField.current) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
 
   return (
     <ScrollView

@@ -36,6 +36,7 @@ export function LabelledInput({
       <TextInput
         {...props}
         aria-label={label}
+        accessibilityHint={error ?? props.accessibilityHint}
         placeholderTextColor={palette.softText}
         cursorColor={palette.brand.foreground}
         onFocus={(event) => {

@@ -1,3 +1,4 @@
+import type { PageRequest } from '../../types/paging';
 import type { ChallengeDay } from '../../types/records';
 import type { LocalDate } from '../../types/time';
 import type { SqlConnection } from '../connection';
@@ -26,5 +27,15 @@ export function createChallengeDaysTable(connection: SqlConnection) {
     findByDate: (date: LocalDate) => table.selectOne('WHERE date = ?', [date]),
     listByDateRange: (firstDate: LocalDate, lastDate: LocalDate) =>
       table.selectMany('WHERE date BETWEEN ? AND ? ORDER BY date', [firstDate, lastDate]),
+
+    /** Newest first: the days before `today`, and any later day that is done. */
+    listHistoryPage(today: LocalDate, { lastItem, limit }: PageRequest<ChallengeDay>) {
+      const cursorCondition = lastItem ? 'AND date < ?' : '';
+      const cursor = lastItem ? [lastItem.date] : [];
+      return table.selectMany(
+        `WHERE (date < ? OR done) ${cursorCondition} ORDER BY date DESC LIMIT ?`,
+        [today, ...cursor, limit],
+      );
+    },
   };
 }

@@ -17,16 +17,19 @@ interface ComfortScaleProps {
   value: Comfort | null;
   error?: string;
   onChange(comfort: Comfort): void;
+  /** Makes the rating optional: it is called when the selected face is pressed again. */
+  onClear?(): void;
 }
 
 /** A rating from 1 to 5, as a row of mood icons. */
-export function ComfortScale({ label, value, error, onChange }: ComfortScaleProps) {
+export function ComfortScale({ label, value, error, onChange, onClear }: ComfortScaleProps) {
   const styles = useStyles();
   const playHaptic = useHaptics();
 
   function selectComfort(comfort: Comfort) {
     playHaptic('selection');
-    onChange(comfort);
+    if (onClear && comfort === value) onClear();
+    else onChange(comfort);
   }
 
   return (
