@@ -2,7 +2,12 @@ import type { LearnerData } from '../types/records';
 import type { BulkOperations } from './recordTable';
 import type { Tables } from './tables';
 
-type ListName = Exclude<keyof LearnerData, 'profile' | 'milestones'>;
+export type ListName = Exclude<keyof LearnerData, 'profile' | 'milestones'>;
+
+/** Receives the completed fraction of a long operation, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+const RECORDS_PER_PROGRESS_STEP = 1000;
 
 /** Parents precede their children, as the foreign keys require on insert. */
 const LIST_NAMES = [
@@ -21,13 +26,19 @@ const LIST_NAMES = [
 ] as const satisfies ListName[];
 
 /** Reads every record. Resolves to null before onboarding. */
-export async function readLearnerData(tables: Tables): Promise<LearnerData | null> {
+export async function readLearnerData(
+  tables: Tables,
+  onProgress?: ProgressListener,
+): Promise<LearnerData | null> {
   const profile = await tables.profile.findProfile();
   const [milestones] = await tables.milestones.listAll();
   if (!profile || !milestones) return null;
 
   const lists: Record<string, unknown[]> = {};
-  for (const name of LIST_NAMES) lists[name] = await tables[name].listAll();
+  for (const [index, name] of LIST_NAMES.entries()) {
+    lists[name] = await tables[name].listAll();
+    onProgress?.((index + 1) / LIST_NAMES.length);
+  }
   return { profile, milestones, ...(lists as Pick<LearnerData, (typeof LIST_NAMES)[number]>) };
 }
 
@@ -39,12 +50,24 @@ export async function deleteLearnerData(tables: Tables): Promise<void> {
 }
 
 /** Must run inside a transaction. */
-export async function replaceLearnerData(tables: Tables, data: LearnerData): Promise<void> {
+export async function replaceLearnerData(
+  tables: Tables,
+  data: LearnerData,
+  onProgress?: ProgressListener,
+): Promise<void> {
   await deleteLearnerData(tables);
   await tables.profile.saveProfile(data.profile);
   await tables.milestones.saveMilestones(data.milestones);
+
+  const totalCount = LIST_NAMES.reduce((sum, name) => sum + data[name].length, 0);
+  let insertedCount = 0;
   for (const name of LIST_NAMES) {
     const table: BulkOperations<unknown> = tables[name];
-    await table.insertMany(data[name]);
+    for (let offset = 0; offset < data[name].length; offset += RECORDS_PER_PROGRESS_STEP) {
+      const records = data[name].slice(offset, offset + RECORDS_PER_PROGRESS_STEP);
+      await table.insertMany(records);
+      insertedCount += records.length;
+      onProgress?.(insertedCount / totalCount);
+    }
   }
 }

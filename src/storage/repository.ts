@@ -10,5 +10,8 @@ export interface Repository {
   runTransaction<Result>(operation: (tables: Tables) => Promise<Result>): Promise<Result>;
   /** Rewrites the database files so that they hold no bytes of deleted rows. */
   purgeDeletedData(): Promise<void>;
+  /** Empties the write-ahead log, which keeps old copies of changed pages, into the database. */
+  checkpointLog(): Promise<void>;
+  /** Idempotent. */
   closeConnection(): Promise<void>;
 }

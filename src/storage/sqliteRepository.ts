@@ -1,45 +1,86 @@
-import type { DatabaseFile } from './connection';
+import type { DatabaseFile, SqlConnection } from './connection';
 import { migrateDatabase } from './migrations';
 import type { Repository } from './repository';
 import { createTables } from './tables';
 import { runInTransaction } from './transaction';
 
-/** Each of these is off by default. The exclusive lock is safe because there is one connection. */
+/**
+ * Each of these is off by default, and none writes to the file. The exclusive lock is safe because
+ * there is one connection.
+ */
 const CONNECTION_PRAGMAS = `
   PRAGMA locking_mode = EXCLUSIVE;
-  PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
 `;
 
-/** Opens and migrates the database. On failure the connection is closed and no record changes. */
-export async function openSqliteRepository(databaseFile: DatabaseFile): Promise<Repository> {
+const CHECKPOINT_SQL = 'PRAGMA wal_checkpoint(TRUNCATE)';
+
+/** SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite has no result code field. */
+const CORRUPTION_PATTERN = /disk image is malformed|malformed database schema|not a database/;
+
+interface RepositoryOptions {
+  /** Defaults to the app's migrations. */
+  migrations?: readonly string[];
+  /** Called when an operation finds damage. Opening reads too few pages to find all of it. */
+  onCorruption?(error: unknown): void;
+}
+
+export function isCorruptionError(error: unknown): boolean {
+  return CORRUPTION_PATTERN.test(String(error));
+}
+
+async function openMigratedConnection(
+  databaseFile: DatabaseFile,
+  migrations?: readonly string[],
+): Promise<SqlConnection> {
   const connection = await databaseFile.openConnection();
   try {
     await connection.execAsync(CONNECTION_PRAGMAS);
-    await migrateDatabase(connection);
+    await migrateDatabase(connection, migrations);
+    // This pragma can rewrite the file header, so it follows the version check.
+    await connection.execAsync('PRAGMA journal_mode = WAL');
+    return connection;
   } catch (error) {
-    await connection.closeAsync();
+    await Promise.allSettled([connection.closeAsync()]);
     throw error;
   }
+}
 
+/** Opens and migrates the database. On failure the connection is closed and no record changes. */
+export async function openSqliteRepository(
+  databaseFile: DatabaseFile,
+  { migrations, onCorruption }: RepositoryOptions = {},
+): Promise<Repository> {
+  const connection = await openMigratedConnection(databaseFile, migrations);
   const tables = createTables(connection);
   let queueTail: Promise<unknown> = Promise.resolve();
+  let pendingClose: Promise<void> | undefined;
 
   // A transaction would absorb any concurrent statement on its connection, so all are serialised.
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
+    queueTail = result.catch((error: unknown) => {
+      if (isCorruptionError(error)) onCorruption?.(error);
+    });
     return result;
+  }
+
+  async function purgeDeletedData(): Promise<void> {
+    try {
+      await connection.execAsync('VACUUM');
+    } finally {
+      // VACUUM needs free disk space. Without it, the checkpoint still applies `secure_delete`.
+      await connection.execAsync(CHECKPOINT_SQL);
+    }
   }
 
   return {
     runQuery: (query) => enqueueTask(() => query(tables)),
     runTransaction: (operation) =>
       enqueueTask(() => runInTransaction(connection, () => operation(tables))),
-    // The write-ahead log keeps old pages until it is truncated, so the checkpoint comes last.
-    purgeDeletedData: () =>
-      enqueueTask(() => connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
-    closeConnection: () => enqueueTask(() => connection.closeAsync()),
+    purgeDeletedData: () => enqueueTask(purgeDeletedData),
+    checkpointLog: () => enqueueTask(() => connection.execAsync(CHECKPOINT_SQL)),
+    closeConnection: () => (pendingClose ??= enqueueTask(() => connection.closeAsync())),
   };
 }

@@ -9,12 +9,17 @@ export interface FakeReminders extends ReminderScheduler {
   scheduledTime: LocalTime | null;
   /** Permission is granted by default. */
   setPermission(isGranted: boolean): void;
+  /** Withholds permission until it is requested, as on a new phone. */
+  requirePrompt(): void;
   failNextSchedule(): void;
+  failNextCancel(): void;
 }
 
 export function createFakeReminders(): FakeReminders {
   let isPermissionGranted = true;
+  let isPromptRequired = false;
   let shouldFailSchedule = false;
+  let shouldFailCancel = false;
 
   const reminders: FakeReminders = {
     requests: [],
@@ -22,12 +27,21 @@ export function createFakeReminders(): FakeReminders {
     setPermission(isGranted) {
       isPermissionGranted = isGranted;
     },
+    requirePrompt() {
+      isPromptRequired = true;
+    },
     failNextSchedule() {
       shouldFailSchedule = true;
     },
+    failNextCancel() {
+      shouldFailCancel = true;
+    },
 
-    hasPermission: async () => isPermissionGranted,
-    requestPermission: async () => isPermissionGranted,
+    hasPermission: async () => isPermissionGranted && !isPromptRequired,
+    async requestPermission() {
+      isPromptRequired = false;
+      return isPermissionGranted;
+    },
     async scheduleReminder(time) {
       if (shouldFailSchedule) {
         shouldFailSchedule = false;
@@ -37,6 +51,10 @@ export function createFakeReminders(): FakeReminders {
       reminders.scheduledTime = time;
     },
     async cancelReminder() {
+      if (shouldFailCancel) {
+        shouldFailCancel = false;
+        throw new Error('Simulated failure to cancel the reminder');
+      }
       reminders.requests.push({ type: 'cancel' });
       reminders.scheduledTime = null;
     },

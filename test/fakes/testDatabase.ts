@@ -11,6 +11,7 @@ const READ_STATEMENT = /^\s*(SELECT|WITH)/;
 export function createTestDatabase(filePath?: string) {
   let database: Database | null = null;
   let shouldFail: ((sql: string) => boolean) | null = null;
+  let isConnectionOpen = false;
   const executedStatements: string[] = [];
 
   function getDatabase() {
@@ -38,15 +39,21 @@ export function createTestDatabase(filePath?: string) {
   }
 
   return {
-    openConnection: async () => ({
-      execAsync: async (sql) => interceptStatement(sql).exec(sql),
-      runAsync: async (sql, parameters) => interceptStatement(sql).run(sql, parameters),
-      getAllAsync: async (sql, parameters) => interceptStatement(sql).all(sql, parameters),
-      async closeAsync() {
-        if (filePath) closeDatabase();
-      },
-    }),
+    async openConnection() {
+      isConnectionOpen = true;
+      return {
+        execAsync: async (sql) => interceptStatement(sql).exec(sql),
+        runAsync: async (sql, parameters) => interceptStatement(sql).run(sql, parameters),
+        getAllAsync: async (sql, parameters) => interceptStatement(sql).all(sql, parameters),
+        async closeAsync() {
+          isConnectionOpen = false;
+          if (filePath) closeDatabase();
+        },
+      };
+    },
     async deleteFile() {
+      // expo-sqlite refuses in the same way.
+      if (isConnectionOpen) throw new Error('Unable to delete a database that is open');
       closeDatabase();
       if (!filePath) return;
       for (const suffix of ['', '-wal', '-shm', '-journal'])

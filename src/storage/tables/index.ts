@@ -13,6 +13,7 @@ import { createQuizAnswersTable } from './quizAnswers';
 import { createQuizResultsTable } from './quizResults';
 import { createReviewCardsTable } from './reviewCards';
 import { createXpEventsTable } from './xpEvents';
+import { createBackupReports } from '../reports/backupReports';
 import { createBadgeReports } from '../reports/badgeReports';
 import { createInsightReports } from '../reports/insightReports';
 import { createProgressReports } from '../reports/progressReports';
@@ -36,6 +37,7 @@ export function createTables(connection: SqlConnection) {
     xpEvents: createXpEventsTable(connection),
     earnedBadges: createEarnedBadgesTable(connection),
 
+    backupReports: createBackupReports(connection),
     badgeReports: createBadgeReports(connection),
     insightReports: createInsightReports(connection),
     progressReports: createProgressReports(connection),

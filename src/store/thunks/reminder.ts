@@ -1,6 +1,12 @@
+import type { LocalTime } from '../../types/time';
 import type { Thunk } from '../createStore';
 import { reminderPermissionChecked } from '../slices/capabilitiesSlice';
 import { updateProfile } from './profile';
+
+export interface Reminder {
+  isEnabled: boolean;
+  time: LocalTime;
+}
 
 /** Prompts for notification permission and resolves to whether it is granted. */
 export function requestReminderPermission(): Thunk<boolean> {
@@ -28,5 +34,25 @@ export function syncReminder(): Thunk {
     }
     await reminders.cancelReminder();
     if (reminderTime) await dispatch(updateProfile({ reminderEnabled: false }));
+  };
+}
+
+/**
+ * Stores `reminder` before scheduling it, so that a concurrent `syncReminder` cannot undo it.
+ * If scheduling fails, stores the previous values again and rejects.
+ */
+export function saveReminder({ isEnabled, time }: Reminder): Thunk {
+  return async (dispatch, getState) => {
+    const { profile } = getState();
+    if (!profile) throw new Error('saveReminder requires a stored profile');
+    const { reminderEnabled, reminderTime } = profile;
+
+    await dispatch(updateProfile({ reminderEnabled: isEnabled, reminderTime: time }));
+    try {
+      await dispatch(syncReminder());
+    } catch (error) {
+      await dispatch(updateProfile({ reminderEnabled, reminderTime }));
+      throw error;
+    }
   };
 }

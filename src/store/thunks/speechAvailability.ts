@@ -1,8 +1,11 @@
+import type { SpeechAvailability } from '../../device/speech/types';
 import type { Thunk } from '../createStore';
 import { speechAvailabilityChecked } from '../slices/capabilitiesSlice';
 
-export function checkSpeechAvailability(): Thunk {
+export function checkSpeechAvailability(): Thunk<SpeechAvailability> {
   return async (dispatch, _getState, { device }) => {
-    dispatch(speechAvailabilityChecked(await device.speech.getAvailability()));
+    const availability = await device.speech.getAvailability();
+    dispatch(speechAvailabilityChecked(availability));
+    return availability;
   };
 }
