@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { ToastProvider } from '../components/ui';
+import { QueryFallback, ToastProvider } from '../components/ui';
 import { DeviceContext } from '../device/deviceContext';
 import type { Device } from '../device/types';
 import type { DatabaseFile } from '../storage/connection';
 import { AppFrame } from './AppFrame';
 import { LoadedApp } from './LoadedApp';
-import { StartupErrorScreen } from './StartupErrorScreen';
+import { RecoveryStack } from './RecoveryStack';
 import { useStartup } from './useStartup';
 
 interface AppProps {
@@ -36,7 +36,16 @@ export function App({ device, databaseFile, onStartupSettled }: AppProps) {
           )}
           {startup.status === 'failed' && (
             <AppFrame appearance="system">
-              <StartupErrorScreen error={startup.error} onRetry={retryStartup} />
+              <RecoveryStack
+                error={startup.error}
+                databaseFile={databaseFile}
+                onRetry={retryStartup}
+              />
+            </AppFrame>
+          )}
+          {startup.status === 'retrying' && (
+            <AppFrame appearance="system">
+              <QueryFallback query={{ hasFailed: false, reloadData: retryStartup }} />
             </AppFrame>
           )}
         </ToastProvider>

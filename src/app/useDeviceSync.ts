@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useDevice } from '../device/deviceContext';
 import { useStoreDispatch } from '../store/hooks';
+import { deleteResidualData } from '../store/thunks/erase';
 import { syncReminder } from '../store/thunks/reminder';
 import { checkSpeechAvailability } from '../store/thunks/speechAvailability';
 import { refreshToday } from '../store/thunks/today';
@@ -16,7 +16,6 @@ const CLOCK_POLL_INTERVAL_MS = 15_000;
  */
 export function useDeviceSync(): void {
   const dispatch = useStoreDispatch();
-  const { files } = useDevice();
 
   useEffect(() => {
     function checkClock() {
@@ -27,7 +26,7 @@ export function useDeviceSync(): void {
     }
 
     checkCapabilities();
-    void Promise.allSettled([files.deleteExportFiles()]);
+    void dispatch(deleteResidualData());
     const pollTimer = setInterval(checkClock, CLOCK_POLL_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', (status) => {
       if (status !== 'active') return;
@@ -38,5 +37,5 @@ export function useDeviceSync(): void {
       clearInterval(pollTimer);
       subscription.remove();
     };
-  }, [dispatch, files]);
+  }, [dispatch]);
 }

@@ -8,6 +8,9 @@ interface ConfirmationSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  isConfirmDisabled?: boolean;
+  /** Set while the confirmed action runs. The sheet then cannot be confirmed or closed. */
+  isBusy?: boolean;
   onConfirm(): void;
   onCancel(): void;
 }
@@ -18,17 +21,28 @@ export function ConfirmationSheet({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  isConfirmDisabled = false,
+  isBusy = false,
   onConfirm,
   onCancel,
 }: ConfirmationSheetProps) {
+  function handleClose() {
+    if (!isBusy) onCancel();
+  }
+
   return (
-    <BottomSheet title={title} onClose={onCancel}>
+    <BottomSheet title={title} onClose={handleClose}>
       <Text variant="message" color="softText">
         {message}
       </Text>
       <Column>
-        <Button variant="destructive" label={confirmLabel} onPress={onConfirm} />
-        <Button variant="secondary" label={cancelLabel} onPress={onCancel} />
+        <Button
+          variant="destructive"
+          label={confirmLabel}
+          isDisabled={isConfirmDisabled || isBusy}
+          onPress={onConfirm}
+        />
+        <Button variant="secondary" label={cancelLabel} isDisabled={isBusy} onPress={onCancel} />
       </Column>
     </BottomSheet>
   );

@@ -4,6 +4,11 @@ import { useToast, type Toast } from './toast/ToastProvider';
 
 const SAVE_FAILED_MESSAGE = "Couldn't save that. Your phone's storage may be full.";
 
+interface SubmitOptions {
+  /** Runs every call, even while one is pending. For a setting, where the last value must win. */
+  canOverlap?: boolean;
+}
+
 /**
  * Wraps a write. The returned function ignores calls while one is pending. If `action` rejects, an
  * error toast offers a retry, which calls the latest `action` with the same arguments.
@@ -11,6 +16,7 @@ const SAVE_FAILED_MESSAGE = "Couldn't save that. Your phone's storage may be ful
 export function useSubmit<Arguments extends unknown[]>(
   action: (...args: Arguments) => Promise<unknown>,
   failureMessage = SAVE_FAILED_MESSAGE,
+  { canOverlap = false }: SubmitOptions = {},
 ): (...args: Arguments) => Promise<void> {
   const { showToast, hideToast } = useToast();
   const latestAction = useRef(action);
@@ -30,7 +36,7 @@ export function useSubmit<Arguments extends unknown[]>(
 
   return useCallback(
     async function submitAction(...args: Arguments) {
-      if (isPending.current) return;
+      if (isPending.current && !canOverlap) return;
       isPending.current = true;
       hideErrorToast();
       try {
@@ -45,6 +51,6 @@ export function useSubmit<Arguments extends unknown[]>(
         isPending.current = false;
       }
     },
-    [failureMessage, hideErrorToast, showToast],
+    [canOverlap, failureMessage, hideErrorToast, showToast],
   );
 }

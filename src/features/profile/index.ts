@@ -1,3 +1,7 @@
-export { DisplayNameField } from './components/DisplayNameField';
+export {
+  DISPLAY_NAME_INPUT_PROPS,
+  DisplayNameField,
+  validateDisplayName,
+} from './components/DisplayNameField';
 export { GOAL_DETAILS, GoalPicker } from './components/GoalPicker';
 export { DEFAULT_REMINDER_TIME, ReminderFields } from './components/ReminderFields';

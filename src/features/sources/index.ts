@@ -1,1 +1,2 @@
+export { SourceItem } from './components/SourceItem';
 export { getFindingHeading, SourceSheet } from './components/SourceSheet';

@@ -1,16 +1,14 @@
 import { Button, Column, Notice, Row, SwitchRow, Text, useSubmit } from '../../../components/ui';
 import { useDevice } from '../../../device/deviceContext';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
-import { requestReminderPermission } from '../../../store/thunks/reminder';
+import { requestReminderPermission, type Reminder } from '../../../store/thunks/reminder';
 import type { LocalTime } from '../../../types/time';
 
 export const DEFAULT_REMINDER_TIME: LocalTime = '09:00';
 
-interface ReminderFieldsProps {
-  isEnabled: boolean;
-  time: LocalTime;
+interface ReminderFieldsProps extends Reminder {
   /** `isEnabled` only becomes true once notification permission is granted. */
-  onChange(reminder: { isEnabled: boolean; time: LocalTime }): void;
+  onChange(reminder: Reminder): void;
 }
 
 export function ReminderFields({ isEnabled, time, onChange }: ReminderFieldsProps) {

@@ -1,13 +1,7 @@
 import { BottomSheet, Column, Overline, Row, Tag, Text } from '../../../components/ui';
 import { formatShortCitation } from '../../../content/sources';
 import type { Source } from '../../../content/types';
-
-const KIND_LABELS: Record<Source['kind'], string> = {
-  study: 'Study',
-  'meta-analysis': 'Review of many studies',
-  theory: 'Theory',
-  book: 'Book',
-};
+import { SOURCE_KINDS } from '../lib/sourceKinds';
 
 /** Only empirical work is said to have found something. */
 export function getFindingHeading({ kind }: Source): string {
@@ -18,7 +12,7 @@ export function SourceSheet({ source, onClose }: { source: Source; onClose(): vo
   return (
     <BottomSheet title={formatShortCitation(source)} onClose={onClose}>
       <Row>
-        <Tag icon="library" tone="accent" label={KIND_LABELS[source.kind]} />
+        <Tag {...SOURCE_KINDS[source.kind]} />
       </Row>
       <Column gap="xs">
         <Overline>{getFindingHeading(source)}</Overline>

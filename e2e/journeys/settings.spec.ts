@@ -1,0 +1,66 @@
+import { readFileSync } from 'node:fs';
+
+import {
+  getButton,
+  getVisibleText,
+  openApp,
+  pressButton,
+  startAsNewLearner,
+} from '../support/actions';
+import {
+  eraseAllData,
+  exportData,
+  openSettings,
+  restoreFromFile,
+} from '../support/settingsActions';
+import { expect, test } from '../support/test';
+
+function readRecords(filePath) {
+  return JSON.parse(readFileSync(filePath, 'utf8')).data;
+}
+
+test('export, erase and restore from onboarding gives the same records', async ({ page }) => {
+  await openApp(page, { query: '?sample=regular' });
+  await openSettings(page);
+  const firstExport = await exportData(page);
+  await eraseAllData(page);
+  await restoreFromFile(page, firstExport);
+  await page.reload();
+  await openSettings(page);
+
+  const records = readRecords(await exportData(page));
+  expect(records.journalEntries).not.toEqual([]);
+  expect(records).toEqual(readRecords(firstExport));
+});
+
+test('a restore from Settings replaces the learner', async ({ page }) => {
+  await openApp(page, { query: '?sample=regular' });
+  await openSettings(page);
+  await restoreFromFile(page, 'test/fixtures/export-v1.json', { isReplacing: true });
+
+  await expect(getVisibleText(page, 'Good morning, Zoë 🙂')).toBeVisible();
+  await expect(getVisibleText(page, '71 / 200 XP')).toBeVisible();
+});
+
+test('a double click passes only one of the erase confirmations', async ({ page }) => {
+  await startAsNewLearner(page);
+  await openSettings(page);
+  await pressButton(page, /Erase all data/);
+  await getButton(page, 'Yes, continue').dblclick();
+
+  await expect(getButton(page, 'Erase everything')).toBeEnabled();
+});
+
+test('changed settings survive a reload', async ({ page }) => {
+  await startAsNewLearner(page);
+  await openSettings(page);
+  await page.getByRole('switch', { name: 'Daily reminder' }).click();
+  await page.getByLabel('Reminder time').fill('21:45');
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+  await page.reload();
+  await openSettings(page);
+
+  await expect(page.getByLabel('Reminder time')).toHaveValue('21:45');
+  await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
