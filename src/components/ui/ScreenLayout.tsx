@@ -3,7 +3,8 @@ import { useContext, useRef, type ComponentRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { cornerRadius, createStyleHook, layoutStyles, spacing } from '../../theme';
+import { createStyleHook, layoutStyles, spacing } from '../../theme';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenLayoutProps extends Partial<ScreenHeaderProps> {
@@ -15,9 +16,11 @@ interface ScreenLayoutProps extends Partial<ScreenHeaderProps> {
   footer?: ReactNode;
   /** Draws the footer as a raised panel. */
   isFooterRaised?: boolean;
+  /** Limits the footer to half of the screen. A taller footer scrolls. */
+  isFooterScrollable?: boolean;
   /** Set to false when the content scrolls itself. It then gets no padding. */
   isScrollable?: boolean;
-  /** Changing it scrolls back to the top. */
+  /** Changing it remounts whatever scrolls, at its top. */
   scrollKey?: string | number;
   /** While true, the end of the content is scrolled into view whenever its size changes. */
   shouldScrollToEnd?: boolean;
@@ -31,6 +34,7 @@ export function ScreenLayout({
   topBar,
   footer,
   isFooterRaised = false,
+  isFooterScrollable = false,
   isScrollable = true,
   scrollKey,
   shouldScrollToEnd = false,
@@ -86,16 +90,14 @@ export function ScreenLayout({
         </View>
       )}
       {footer ? (
-        <View
-          style={[
-            layoutStyles.centredColumn,
-            styles.footer,
-            isFooterRaised && styles.raisedFooter,
-            bottomPadding,
-          ]}
+        <ScreenFooter
+          isRaised={isFooterRaised}
+          isScrollable={isFooterScrollable}
+          scrollKey={scrollKey}
+          contentStyle={bottomPadding}
         >
           {footer}
-        </View>
+        </ScreenFooter>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -104,12 +106,4 @@ export function ScreenLayout({
 const useStyles = createStyleHook((palette) => ({
   screen: { flex: 1, backgroundColor: palette.page },
   content: { flexGrow: 1, gap: spacing.smd, padding: spacing.md },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-  raisedFooter: {
-    paddingTop: spacing.md,
-    borderTopLeftRadius: cornerRadius.xl,
-    borderTopRightRadius: cornerRadius.xl,
-    backgroundColor: palette.card,
-    boxShadow: `0 -2px 12px ${palette.shadow}`,
-  },
 }));
