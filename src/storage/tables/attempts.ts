@@ -1,5 +1,5 @@
 import type { Attempt } from '../../types/records';
-import type { SqlConnection } from '../connection';
+import { selectSingleRow, type SqlConnection } from '../connection';
 import { createRecordTable } from '../recordTable';
 
 export function createAttemptsTable(connection: SqlConnection) {
@@ -23,6 +23,27 @@ export function createAttemptsTable(connection: SqlConnection) {
     ...table.bulkOperations,
     saveAttempt: table.upsertOne,
     findById: (id: string) => table.selectOne('WHERE id = ?', [id]),
+    listInProgress: () => table.selectMany(`WHERE status = 'in_progress'`),
+    findInProgress: (scenarioId: string) =>
+      table.selectOne(`WHERE status = 'in_progress' AND scenarioId = ?`, [scenarioId]),
+
+    async abandonInProgress(scenarioId: string): Promise<void> {
+      await connection.runAsync(
+        `UPDATE attempts SET status = 'abandoned' WHERE status = 'in_progress' AND scenarioId = ?`,
+        [scenarioId],
+      );
+    },
+
+    /** The best score among the scenario's other finished attempts, or 0 when there are none. */
+    async getBestScoreExcluding({ id, scenarioId }: Attempt): Promise<number> {
+      const { bestScore } = await selectSingleRow<{ bestScore: number }>(
+        connection,
+        `SELECT coalesce(max(score), 0) AS bestScore FROM attempts
+         WHERE status = 'finished' AND scenarioId = ? AND id <> ?`,
+        [scenarioId, id],
+      );
+      return bestScore;
+    },
 
     /** The best finished score, keyed by scenario id. A scenario that was never finished is absent. */
     async getBestScores(): Promise<Map<string, number>> {
