@@ -9,14 +9,19 @@ import { openSpeechPanel } from './speechPanel';
 
 const WORD_INTERVAL_MS = 140;
 const FAILURE_DELAY_MS = 300;
+const INTERRUPTED_TRANSCRIPT = 'That sounds interesting. How did you';
 const SPEAKING_LEVELS = [0.55, 0.9, 0.4, 0.75, 0.6, 1, 0.35];
 
 function getSpeechParameter(): string | null {
   return new URLSearchParams(window.location.search).get('speech');
 }
 
-function startFailingRecording(error: RecordingError, { onEnd }: RecordingOptions): Recording {
-  const timer = setTimeout(() => onEnd({ transcript: '', error }), FAILURE_DELAY_MS);
+function startFailingRecording(
+  error: RecordingError,
+  { onEnd }: RecordingOptions,
+  transcript = '',
+): Recording {
+  const timer = setTimeout(() => onEnd({ transcript, error }), FAILURE_DELAY_MS);
   return {
     stop() {
       // The pending failure ends the recording.
@@ -67,7 +72,7 @@ function startTypedRecording({ onTranscript, onLevel, onEnd }: RecordingOptions)
 
 /**
  * Plays typed text as speech. The browser's own recogniser may send audio to a server, so it is
- * never used. `?speech=denied`, `?speech=unavailable` and `?speech=language-error` simulate failures.
+ * never used. `?speech=` simulates a failure: denied, unavailable, language-error or interrupted.
  */
 export const browserSpeech: SpeechRecognizer = {
   async getAvailability() {
@@ -85,6 +90,8 @@ export const browserSpeech: SpeechRecognizer = {
       case 'unavailable':
       case 'language-error':
         return startFailingRecording('language_unavailable', options);
+      case 'interrupted':
+        return startFailingRecording('interrupted', options, INTERRUPTED_TRANSCRIPT);
       default:
         return startTypedRecording(options);
     }
