@@ -1,0 +1,2 @@
+export { buildPlan, MAX_SUGGESTION_COUNT } from './buildPlan';
+export type { ScenarioReason, Suggestion } from './types';
