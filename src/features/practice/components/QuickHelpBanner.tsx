@@ -4,7 +4,7 @@ import { Icon, Text, Touchable } from '../../../components/ui';
 import { cornerRadius, createStyleHook, layoutStyles, spacing } from '../../../theme';
 
 const TITLE = 'Quick help';
-const SUBTITLE = 'Stuck? Words to use right now';
+const SUBTITLE = 'Words to use right now';
 
 export function QuickHelpBanner({ onPress }: { onPress(): void }) {
   const styles = useStyles();

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Overline, Row, ScreenLayout } from '../../../components/ui';
+import { ScreenLayout } from '../../../components/ui';
 import type { PracticeScreenProps } from '../../../types/routes';
 import { PracticeTile } from '../components/PracticeTile';
 import { QuickHelpBanner } from '../components/QuickHelpBanner';
 import { RehearsalCard } from '../components/RehearsalCard';
+import { TileSection } from '../components/TileSection';
 
 export function PracticeScreen({ navigation }: PracticeScreenProps<'Practice'>) {
   const rootNavigation = useNavigation();
@@ -14,8 +15,7 @@ export function PracticeScreen({ navigation }: PracticeScreenProps<'Practice'>) 
       <RehearsalCard
         onOpenScenarios={(inputMethod) => navigation.navigate('ScenarioList', { inputMethod })}
       />
-      <Overline>Quizzes & games</Overline>
-      <Row canWrap gap="smd" align="stretch">
+      <TileSection title="Quizzes & games">
         <PracticeTile
           icon="bulb"
           tone="accent"
@@ -30,9 +30,8 @@ export function PracticeScreen({ navigation }: PracticeScreenProps<'Practice'>) 
           subtitle="A 60-second game"
           onPress={() => rootNavigation.navigate('Game')}
         />
-      </Row>
-      <Overline>Before an event</Overline>
-      <Row canWrap gap="smd" align="stretch">
+      </TileSection>
+      <TileSection title="Before an event">
         <PracticeTile
           icon="shuffle"
           tone="okay"
@@ -47,7 +46,7 @@ export function PracticeScreen({ navigation }: PracticeScreenProps<'Practice'>) 
           subtitle="Your pocket cards"
           onPress={() => rootNavigation.navigate('PrepLists')}
         />
-      </Row>
+      </TileSection>
     </ScreenLayout>
   );
 }

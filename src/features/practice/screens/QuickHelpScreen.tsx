@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { ChoiceChip, Row, ScreenLayout, useAnnouncement } from '../../../components/ui';
 import { listQuickHelpEntries } from '../../../content/quickHelp';
@@ -11,6 +11,8 @@ export function QuickHelpScreen() {
   const [selectedEntry, setSelectedEntry] = useState<QuickHelpEntry | null>(null);
   const otherEntries = entries.filter((entry) => entry !== selectedEntry);
   const orderedEntries = selectedEntry ? [selectedEntry, ...otherEntries] : entries;
+  // The first paint has one card. The rest follow in a background render.
+  const cardCount = useDeferredValue(entries.length, 1);
   useAnnouncement(selectedEntry?.lines.join(' Or: '));
 
   return (
@@ -25,7 +27,7 @@ export function QuickHelpScreen() {
           />
         ))}
       </Row>
-      {orderedEntries.map((entry) => (
+      {orderedEntries.slice(0, cardCount).map((entry) => (
         <QuickHelpCard key={entry.id} entry={entry} />
       ))}
     </ScreenLayout>

@@ -48,6 +48,7 @@ export function EditableTextCard({
           tone="accent"
           title={`Add your ${subject}`}
           subtitle={emptyHint}
+          trailing={false}
           onPress={openEditor}
         />
       ) : (

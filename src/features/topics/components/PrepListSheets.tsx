@@ -9,7 +9,7 @@ import type { PrepList } from '../../../types/records';
 
 const NAME_FIELD = {
   label: 'List name',
-  placeholder: 'The name of the event',
+  placeholder: 'Event name',
   validateText: validatePrepListName,
 };
 

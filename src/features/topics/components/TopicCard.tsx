@@ -18,14 +18,15 @@ export const TopicCard = memo(function TopicCard({
   onChangeStarred,
 }: TopicCardProps) {
   const styles = useStyles();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [expandedTopic, setExpandedTopic] = useState<Topic | null>(null);
+  const isExpanded = expandedTopic === topic;
   return (
     <Card style={styles.card}>
       <Row gap="xs" style={styles.header}>
         <Touchable
           aria-label={`${topic.text}: ${topic.starter}`}
           aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => setExpandedTopic(isExpanded ? null : topic)}
           style={styles.summary}
         >
           <Row gap="xs">

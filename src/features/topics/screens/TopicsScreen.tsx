@@ -27,10 +27,11 @@ export function TopicsScreen({ navigation, route }: RootScreenProps<'Topics'>) {
     if (savedListId) navigation.replace('PocketCard', { prepListId: savedListId });
   }, [navigation, savedListId]);
 
-  function renderTopic(topic: Topic) {
+  // Keyed by index, so that a reshuffle updates the mounted cards instead of replacing them.
+  function renderTopic(topic: Topic, index: number) {
     return (
       <TopicCard
-        key={topic.id}
+        key={index}
         topic={topic}
         isStarred={starredTopics.includes(topic)}
         onChangeStarred={setTopicStarred}
