@@ -57,3 +57,15 @@ test('2,000 characters of notes can be saved above the keyboard of a small phone
   await expect(getButton(page, 'Close sheet')).toBeHidden();
   await expect(getVisibleText(page, notes)).toBeVisible();
 });
+
+test('a double tap on Save stores one list', async ({ page }) => {
+  await openTopicGenerator(page);
+  await starTopics(page, 1);
+  await pressButton(page, 'Save 1 to a prep list');
+  await page.getByRole('textbox', { name: 'List name' }).fill('Expo');
+  await getButton(page, 'Save').dblclick();
+  await expect(getVisibleText(page, 'Saved to your prep lists')).toBeVisible();
+  await page.reload();
+  await openPrepLists(page);
+  await expect(getButton(page, 'Options for Expo')).toHaveCount(1);
+});
