@@ -6,6 +6,7 @@ export { ChoiceChip, ChoiceGroup } from './ChoiceChip';
 export { ConfirmationSheet } from './ConfirmationSheet';
 export { EmptyView } from './EmptyView';
 export { Entrance } from './Entrance';
+export { ExitGuard } from './ExitGuard';
 export { FieldError } from './FieldError';
 export { Column, Row } from './Flex';
 export { Icon } from './Icon';

@@ -28,3 +28,14 @@ test('without on-device recognition, voice practice is hidden and typing remains
   expect(screen.queryByRole('button', { name: 'Voice practice' })).toBeNull();
   expect(screen.getByRole('button', { name: 'Type your replies' })).toBeOnTheScreen();
 });
+
+test.each([
+  ['Scenarios', 'Scenarios'],
+  ['Voice practice', 'Voice practice'],
+  ['Type your replies', 'Typing practice'],
+])('"%s" opens the scenario list for its input method', async (buttonName, expectedTitle) => {
+  const app = await renderApp();
+  await app.openTab('Practice');
+  await app.pressButton(buttonName);
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});

@@ -53,11 +53,17 @@ export function EditableTextCard({
         />
       ) : (
         <Card>
-          <Row style={styles.header}>
+          <Row>
             <View style={layoutStyles.fill}>
               <Overline>{title}</Overline>
             </View>
-            <IconButton icon="create-outline" label={`Edit your ${subject}`} onPress={openEditor} />
+            <View style={styles.editButton}>
+              <IconButton
+                icon="create-outline"
+                label={`Edit your ${subject}`}
+                onPress={openEditor}
+              />
+            </View>
           </Row>
           <Text variant="titleSmall">{text}</Text>
         </Card>
@@ -81,5 +87,5 @@ export function EditableTextCard({
 
 const styles = StyleSheet.create({
   // Lets the button's touch target extend into the card's padding.
-  header: { marginVertical: -spacing.smd, marginRight: -spacing.smd },
+  editButton: { marginVertical: -spacing.smd, marginRight: -spacing.smd },
 });

@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ScreenLayout, Text } from '../../../components/ui';
+import { ExitGuard, ScreenLayout, Text } from '../../../components/ui';
 import type { Topic } from '../../../content/types';
+import { formatCount } from '../../../lib/text';
 import { spacing } from '../../../theme';
 import type { RootScreenProps } from '../../../types/routes';
 import { DrawControls } from '../components/DrawControls';
 import { CreateListSheet } from '../components/PrepListSheets';
 import { SaveStarsFooter } from '../components/SaveStarsFooter';
 import { TopicCard } from '../components/TopicCard';
-import { UnsavedStarsGuard } from '../components/UnsavedStarsGuard';
 import { useTopicDraw } from '../hooks/useTopicDraw';
 import { useTopicStars } from '../hooks/useTopicStars';
 
@@ -22,7 +22,7 @@ export function TopicsScreen({ navigation, route }: RootScreenProps<'Topics'>) {
   const starredTopics = stars.map(({ topic }) => topic);
   const earlierStarredTopics = starredTopics.filter((topic) => !topics.includes(topic));
 
-  // Runs as an effect because the guard must render with no unsaved stars before the screen closes.
+  // Runs as an effect because ExitGuard must render as disabled before the screen is replaced.
   useEffect(() => {
     if (savedListId) navigation.replace('PocketCard', { prepListId: savedListId });
   }, [navigation, savedListId]);
@@ -75,7 +75,13 @@ export function TopicsScreen({ navigation, route }: RootScreenProps<'Topics'>) {
           onClose={() => setIsNameSheetOpen(false)}
         />
       )}
-      <UnsavedStarsGuard starCount={savedListId ? 0 : stars.length} />
+      <ExitGuard
+        isEnabled={stars.length > 0 && savedListId === null}
+        title="Leave without saving?"
+        message={`You haven't saved your ${formatCount(stars.length, 'starred topic')} to a prep list yet.`}
+        confirmLabel="Discard stars"
+        cancelLabel="Stay here"
+      />
     </>
   );
 }

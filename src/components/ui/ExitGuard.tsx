@@ -1,0 +1,36 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ConfirmationSheet } from './ConfirmationSheet';
+
+interface ExitGuardProps {
+  isEnabled: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+/** Asks before the header, Android's back button or iOS's back swipe removes the screen. */
+export function ExitGuard({ isEnabled, ...sheetProps }: ExitGuardProps) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isEnabled, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  if (!blockedAction) return null;
+  return (
+    <ConfirmationSheet
+      {...sheetProps}
+      onConfirm={() => {
+        setBlockedAction(null);
+        navigation.dispatch(blockedAction);
+      }}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+}
