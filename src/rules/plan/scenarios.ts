@@ -93,10 +93,10 @@ function rotateCandidates(tier: (Candidate | null)[], input: PlanInput): Scenari
 /** Distinct scenarios, highest priority first. */
 export function listScenarioSuggestions(input: PlanInput): ScenarioSuggestion[] {
   const lessonCandidate = findLessonCandidate(input);
-  const difficultyTier = [findSkillCandidate(input), findSettingCandidate(input)];
+  const weaknessTier = [findSkillCandidate(input), findSettingCandidate(input)];
   const tiers = input.todayActivityKinds.includes('lesson')
-    ? [[lessonCandidate], difficultyTier, [getDefaultCandidate(input)]]
-    : [difficultyTier, [lessonCandidate, getDefaultCandidate(input)]];
+    ? [[lessonCandidate], weaknessTier, [getDefaultCandidate(input)]]
+    : [weaknessTier, [lessonCandidate, getDefaultCandidate(input)]];
 
   const suggestions = tiers.flatMap((tier) => rotateCandidates(tier, input));
   const scenarioIds = suggestions.map(({ scenario }) => scenario.id);

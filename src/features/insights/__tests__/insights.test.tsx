@@ -91,7 +91,7 @@ describe('lowest setting', () => {
   test.each([
     [{ party: [2, 2], work: [4] }, 'Parties feel hardest'],
     [{ work: [2], party: [1, 3], date: [5] }, 'Parties feel hardest'],
-    [{ party: [1, 2, 2] }, 'Parties are the only setting here'],
+    [{ party: [1, 2, 2] }, 'Only parties so far'],
     [{ party: [3, 4], work: [5] }, 'Parties rate lowest, but still feel all right'],
     [{ party: [2, 2], work: [2] }, 'Parties feel the same as the rest'],
   ])('%j reads "%s"', async (ratingsBySetting, title) => {
@@ -117,7 +117,7 @@ describe('suggested lesson', () => {
 
   test('opens when pressed', async () => {
     const app = await openInsights(entries);
-    await app.pressButton(/Suggested lesson: it helps with parties/);
+    await app.pressButton(/Suggested lesson: helps with parties/);
     const { lesson } = suggestLesson('party', 'general', []);
     expect(screen.getByTestId('screen-title')).toHaveTextContent(lesson.title);
   });
@@ -125,7 +125,7 @@ describe('suggested lesson', () => {
   test('is a lesson to read again once every lesson is complete', async () => {
     const lessonProgress = buildLessonProgress(listLessons().map(({ id }) => id));
     await openInsights(entries, { data: { lessonProgress } });
-    expect(screen.getByText('A lesson to read again: it helps with parties')).toBeOnTheScreen();
+    expect(screen.getByText('Read it again: helps with parties')).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { Tag } from '../../../components/ui';
+import { Tag, Text } from '../../../components/ui';
 import type { ComfortWeek } from '../../../rules/insights';
 import { useStoreSelector } from '../../../store/hooks';
 import { selectToday } from '../../../store/selectors';
@@ -31,6 +31,11 @@ export function ComfortCard({ weeks }: { weeks: ComfortWeek[] }) {
   return (
     <TitledCard title="Comfort by week" trailing={<TrendTag weeks={weeks} />}>
       <ChartFrame chart={chart} />
+      {weeks.length === 1 && (
+        <Text variant="caption" color="softText">
+          Each week with a reflection adds a point.
+        </Text>
+      )}
     </TitledCard>
   );
 }

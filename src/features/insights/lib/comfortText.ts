@@ -4,13 +4,6 @@ import type { LessonSuggestion, LowestSetting } from '../../../rules/insights';
 import type { ComfortAverage } from '../../../storage/reports/insightReports';
 import type { Setting } from '../../../types/enums';
 
-const SETTING_PREDICATES: Record<LowestSetting['verdict'], string> = {
-  hardest: 'feel hardest',
-  comfortable: 'rate lowest, but still feel all right',
-  equal: 'feel the same as the rest',
-  only: 'are the only setting here',
-};
-
 export function formatComfort(averageComfort: number): string {
   return averageComfort.toFixed(1);
 }
@@ -21,10 +14,20 @@ export function formatComfortAverage({ averageComfort, entryCount }: ComfortAver
 }
 
 export function describeLowestSetting({ setting, verdict }: LowestSetting): string {
-  return `${SETTING_PLURAL_LABELS[setting]} ${SETTING_PREDICATES[verdict]}`;
+  const label = SETTING_PLURAL_LABELS[setting];
+  switch (verdict) {
+    case 'hardest':
+      return `${label} feel hardest`;
+    case 'comfortable':
+      return `${label} rate lowest, but still feel all right`;
+    case 'equal':
+      return `${label} feel the same as the rest`;
+    case 'only':
+      return `Only ${label.toLowerCase()} so far`;
+  }
 }
 
 export function describeLessonSuggestion({ isDone }: LessonSuggestion, setting: Setting): string {
-  const prefix = isDone ? 'A lesson to read again' : 'Suggested lesson';
-  return `${prefix}: it helps with ${SETTING_PLURAL_LABELS[setting].toLowerCase()}`;
+  const prefix = isDone ? 'Read it again' : 'Suggested lesson';
+  return `${prefix}: helps with ${SETTING_PLURAL_LABELS[setting].toLowerCase()}`;
 }

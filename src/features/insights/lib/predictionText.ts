@@ -1,6 +1,7 @@
 import { formatCount, formatInteger } from '../../../lib/text';
 import type { PredictionSummary } from '../../../rules/predictionSummary';
 
+const NO_BREAK_SPACE = '\u00a0';
 const OUTCOMES = ['better', 'same', 'worse'] as const;
 
 const HEADLINES: Record<PredictionSummary['usualOutcome'], string> = {
@@ -26,7 +27,8 @@ export function getPredictionHeadline({
   const headline = HEADLINES[usualOutcome];
   if (usualOutcome === 'mixed') return headline;
   if (totalCount === 1) return `${headline} the first time`;
-  return `${headline} ${formatCount(counts[usualOutcome], 'time')} in ${formatInteger(totalCount)}`;
+  const frequency = `${formatCount(counts[usualOutcome], 'time')} in ${formatInteger(totalCount)}`;
+  return `${headline} ${frequency.replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 /** Explains the averages and counts every outcome that the headline leaves out. */

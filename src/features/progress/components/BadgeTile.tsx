@@ -22,7 +22,7 @@ export function BadgeTile({ progress }: { progress: BadgeProgress }) {
       >
         <BadgeMedal badge={badge} isLocked={!isEarned} />
         <Text
-          variant="caption"
+          variant="footnote"
           color={isEarned ? 'text' : 'softText'}
           align="center"
           style={styles.title}
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: '33%',
     alignItems: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
   title: { marginTop: spacing.xs },

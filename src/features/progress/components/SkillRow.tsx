@@ -92,5 +92,5 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: cornerRadius.md,
     backgroundColor: palette.page,
   },
-  count: { flexGrow: 1, minWidth: '30%' },
+  count: { flexGrow: 1, minWidth: '28%' },
 }));

@@ -31,13 +31,13 @@ export function SkillsCard({ skills }: { skills: Skill[] }) {
     <TitledCard title="Skills" caption={`Last ${RECENT_DAY_COUNT} days`}>
       {skills.some(hasSkillActivity) ? (
         <>
-          <Text variant="caption" color="softText">
-            How your practice went, and how often you used each skill for real. It takes{' '}
-            {MIN_VERDICT_SAMPLE_SIZE} replies or quiz answers to say how one is going.
-          </Text>
           {skills.map((skill) => (
             <SkillRow key={skill.track.id} skill={skill} />
           ))}
+          <Text variant="caption" color="softText">
+            It takes {MIN_VERDICT_SAMPLE_SIZE} replies or quiz answers to say how a skill is going.
+            Real-life uses come from your journal and challenges.
+          </Text>
         </>
       ) : (
         <EmptySkills />
