@@ -12,6 +12,8 @@ import type { InputMethod } from '../../../types/enums';
 import { ConversationLayout } from './ConversationLayout';
 import { FooterActions } from './FooterActions';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface AttemptPlayerProps {
   scenario: Scenario;
   session: ScenarioSession;
@@ -40,6 +42,7 @@ export function AttemptPlayer({
   const turnText = isFinished
     ? 'Finished'
     : `Turn ${turns.length + 1} of ${countScenarioTurns(scenario)}`;
+  const pointsText = formatCount(attempt.score, 'point').replace(' ', NO_BREAK_SPACE);
 
   function renderFooter() {
     if (isFinished)
@@ -76,7 +79,7 @@ export function AttemptPlayer({
       title={scenario.title}
       scenario={scenario}
       conversation={conversation}
-      statusText={`${turnText} · ${formatCount(attempt.score, 'point')}`}
+      statusText={`${turnText} · ${pointsText}`}
       isScored
       initialInputMethod={initialInputMethod}
       footer={renderFooter()}

@@ -1,17 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ScreenLayout } from '../../../components/ui';
 import type { Scenario } from '../../../content/types';
 import type { Conversation } from '../../../rules/scenarioConversation';
 import type { Reply } from '../../../rules/scenarioReply';
-import { useStoreSelector } from '../../../store/hooks';
-import { selectIsVoiceAvailable } from '../../../store/selectors';
 import { layoutStyles, spacing } from '../../../theme';
 import type { InputMethod } from '../../../types/enums';
 import { useChatScroll } from '../hooks/useChatScroll';
+import { useInputMethod } from '../hooks/useInputMethod';
 import { usePinnedBar } from '../hooks/usePinnedBar';
 import { useTurnEffects } from '../hooks/useTurnEffects';
+import { getVisibleMood } from '../lib/turnFeedback';
 import { PartnerBar } from './chat/PartnerBar';
 import { ScrollToEndButton } from './chat/ScrollToEndButton';
 import { Transcript } from './chat/Transcript';
@@ -50,18 +50,14 @@ export function ConversationLayout({
 }: ConversationLayoutProps) {
   const { node } = conversation.prompt;
   const turnIndex = conversation.exchanges.length;
+  const { inputMethod, alternativeMethod, setInputMethod } = useInputMethod(initialInputMethod);
   const { isBarPinned, handleBarLayout } = usePinnedBar();
   const { isEndHidden, scrollViewProps, handleLatestSectionLayout, scrollToEnd } =
     useChatScroll(turnIndex);
   useTurnEffects(conversation, scenario.partnerName, isScored);
 
-  const [selectedMethod, setSelectedMethod] = useState(initialInputMethod);
-  const voiceOrFallback = useStoreSelector(selectIsVoiceAvailable) ? 'voice' : 'text';
-  const inputMethod = selectedMethod === 'voice' ? voiceOrFallback : selectedMethod;
-  const alternativeMethod = inputMethod === 'tap' ? voiceOrFallback : 'tap';
-
   function switchInputMethod(method: InputMethod) {
-    setSelectedMethod(method);
+    setInputMethod(method);
     scrollToEnd();
   }
 
@@ -72,7 +68,7 @@ export function ConversationLayout({
   const partnerBar = (
     <PartnerBar
       partnerName={scenario.partnerName}
-      mood={node.mood}
+      mood={getVisibleMood(conversation)}
       statusText={statusText}
       onLayout={handleBarLayout}
     />

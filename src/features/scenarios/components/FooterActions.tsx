@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '../../../components/ui';
+import { spacing } from '../../../theme';
 import { DoubleTapGuard } from './DoubleTapGuard';
 
 type FooterAction = Pick<ComponentProps<typeof Button>, 'label' | 'onPress'>;
@@ -24,5 +25,5 @@ export function FooterActions({ primary, secondary }: FooterActionsProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '47%' },
+  button: { flexGrow: 1, minWidth: '47%', paddingHorizontal: spacing.sm },
 });

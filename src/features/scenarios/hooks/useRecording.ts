@@ -2,7 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
 import { useDevice } from '../../../device/deviceContext';
-import type { Recording, RecordingResult } from '../../../device/speech/types';
+import type { Recording, RecordingResult, SpeechRecognizer } from '../../../device/speech/types';
+
+/** On Android a request can pause the app even when it shows no prompt, so this checks first. */
+async function obtainPermission(speech: SpeechRecognizer): Promise<boolean> {
+  return (await speech.getPermission()) === 'granted' || speech.requestPermission();
+}
 
 /**
  * Runs one recording at a time and cancels it when the screen loses focus. `isRecording` stays true
@@ -37,7 +42,7 @@ export function useRecording(
     if (activeRequest.current) return;
     const request = {};
     activeRequest.current = request;
-    const isGranted = await speech.requestPermission().catch(() => false);
+    const isGranted = await obtainPermission(speech).catch(() => false);
     if (activeRequest.current !== request) return;
     if (!isGranted) {
       await handleEnd({ transcript: '', error: 'permission_denied' });

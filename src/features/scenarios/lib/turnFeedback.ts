@@ -1,5 +1,10 @@
 /** The wording and appearance of feedback on a turn. */
-import { findGoodOption, type Exchange } from '../../../rules/scenarioConversation';
+import type { PartnerMood } from '../../../content/types';
+import {
+  findGoodOption,
+  type Conversation,
+  type Exchange,
+} from '../../../rules/scenarioConversation';
 import { categorizeTurn, type TurnCategory } from '../../../rules/scenarioDebrief';
 import { coachExchange, recalculateScore } from '../../../rules/scenarioReply';
 import { MAX_REPLY_WORDS, MIN_REPLY_WORDS, type LengthProblem } from '../../../rules/voiceScore';
@@ -20,6 +25,8 @@ interface ScoreRule {
 interface WrittenReply {
   label: string;
   text: string;
+  /** What the written reply lacks. */
+  note?: string;
 }
 
 const APPEARANCES: Record<TurnCategory, TurnAppearance> = {
@@ -45,6 +52,12 @@ export function getTurnAppearance(exchange: Exchange): TurnAppearance {
   return APPEARANCES[categorizeTurn(exchange)];
 }
 
+/** Null after a put-down, because the node's mood is a response to the written reply. */
+export function getVisibleMood({ exchanges, prompt }: Conversation): PartnerMood | null {
+  const lastExchange = exchanges.at(-1);
+  return lastExchange && categorizeTurn(lastExchange) === 'put_down' ? null : prompt.node.mood;
+}
+
 function getBaseLabel(rating: Rating | null, hasKeywordMatch: boolean): string {
   if (rating) return MATCH_LABELS[rating];
   return hasKeywordMatch ? 'Shares words with a written reply' : 'No close written reply';
@@ -68,7 +81,8 @@ export function listScoreRules(exchange: Exchange): ScoreRule[] {
 /** The option that the conversation continued from, then the good option if that is another. */
 export function listWrittenReplies({ node, option, turn }: Exchange): WrittenReply[] {
   const label = turn.rating ? 'Closest written reply' : 'The conversation carries on from';
-  const replies = [{ label, text: option.text }];
+  const note = turn.rating && turn.rating !== 'good' ? option.feedback : undefined;
+  const replies: WrittenReply[] = [{ label, text: option.text, note }];
   const goodOption = findGoodOption(node);
   if (goodOption && option.rating !== 'good') {
     replies.push({ label: 'A reply that works well', text: goodOption.text });

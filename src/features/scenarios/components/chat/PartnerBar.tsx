@@ -16,13 +16,13 @@ const MOOD_TAGS: Record<PartnerMood, { label: string; icon: IconName; tone: Tone
 
 interface PartnerBarProps extends Pick<ViewProps, 'onLayout'> {
   partnerName: string;
-  mood: PartnerMood;
+  mood: PartnerMood | null;
   statusText: string;
 }
 
 export function PartnerBar({ partnerName, mood, statusText, onLayout }: PartnerBarProps) {
   const styles = useStyles();
-  const moodTag = MOOD_TAGS[mood];
+  const moodTag = mood && MOOD_TAGS[mood];
   return (
     <View onLayout={onLayout} style={styles.bar}>
       <Row canWrap style={[layoutStyles.centredColumn, styles.content]}>
@@ -37,7 +37,7 @@ export function PartnerBar({ partnerName, mood, statusText, onLayout }: PartnerB
             {statusText}
           </Text>
         </View>
-        <Tag {...moodTag} accessibleName={`Mood: ${moodTag.label}`} />
+        {moodTag && <Tag {...moodTag} accessibleName={`Mood: ${moodTag.label}`} />}
       </Row>
     </View>
   );

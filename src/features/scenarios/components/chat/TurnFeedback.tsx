@@ -61,12 +61,17 @@ export function TurnFeedback({
       </Column>
       <View style={styles.divider} />
       {!coaching.isPutDown && coachNotes}
-      {listWrittenReplies(exchange).map(({ label, text }) => (
+      {listWrittenReplies(exchange).map(({ label, text, note }) => (
         <View key={label} accessible>
           <Text variant="overline" color="softText">
             {label}
           </Text>
           <Text variant="caption">“{text}”</Text>
+          {note !== undefined && (
+            <Text variant="caption" color="softText">
+              {note}
+            </Text>
+          )}
         </View>
       ))}
     </Card>
