@@ -6,11 +6,11 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  START_TIME,
   startAsNewLearner,
 } from '../support/actions';
 import { saveScreenshot } from '../support/auditScreen';
 import {
-  advanceGameTime,
   answerGameCards,
   dragGameCard,
   getGameCard,
@@ -23,6 +23,8 @@ import {
 } from '../support/gameActions';
 import { expect, test } from '../support/test';
 
+const HOUR_MS = 3_600_000;
+
 async function finishTrackLessons(page, track, lessonCount) {
   await openTab(page, 'Learn');
   await page.getByRole('button', { name: track.title }).click();
@@ -31,6 +33,13 @@ async function finishTrackLessons(page, track, lessonCount) {
     await finishLesson(page);
   }
   await pressButton(page, 'Go back');
+}
+
+/** With timers paused, the celebration that the game earns stays on screen. */
+async function finishGameWithTimersPaused(page) {
+  await expect(getVisibleText(page, /^New (badge|level)$/)).toBeHidden();
+  await page.clock.setSystemTime(START_TIME);
+  await page.clock.pauseAt(Date.parse(START_TIME) + HOUR_MS);
 }
 
 async function readCardLeft(page) {
@@ -51,9 +60,10 @@ test('check 10: level threshold', async ({ page }) => {
   await openGame(page);
   await startGame(page);
   await answerGameCards(page, 1);
-  await advanceGameTime(page, 60);
+  await finishGameWithTimersPaused(page);
   await expect(getVisibleText(page, 'You reached level 3')).toBeVisible();
   await saveScreenshot(page, 'level-celebration');
+  await page.clock.resume();
   await pressButton(page, 'Done');
   await expectHomeXp(page, 200);
   await expect(getVisibleText(page, 'Level 3')).toBeVisible();

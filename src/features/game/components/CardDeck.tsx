@@ -20,7 +20,7 @@ export function CardDeck({ round: { deck, answers }, onAnswer }: CardDeckProps) 
         return (
           <SwipeCard
             key={question.id}
-            text={question.text}
+            question={question}
             isNext={cardIndex > currentIndex}
             answer={answers[cardIndex]}
             onSwipe={(answer) => onAnswer(cardIndex, answer)}
@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     width: '94%',
     maxWidth: 440,
-    maxHeight: 520,
+    maxHeight: 500,
     alignSelf: 'center',
     marginVertical: 'auto',
     top: -STACK_OFFSET / 2,

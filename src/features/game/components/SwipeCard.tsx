@@ -3,6 +3,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { Tag, Text } from '../../../components/ui';
+import type { GameQuestion } from '../../../content/types';
 import type { GameAnswer } from '../../../rules/game';
 import { cornerRadius, createStyleHook, spacing } from '../../../theme';
 import { useCardMotion } from '../hooks/useCardMotion';
@@ -12,7 +13,7 @@ import { useCardSwipe } from '../hooks/useCardSwipe';
 const MAX_QUESTION_SCALE = 1.4;
 
 interface SwipeCardProps {
-  text: string;
+  question: GameQuestion;
   /** True while the card waits behind the current one. */
   isNext: boolean;
   /** The learner's answer, once given. */
@@ -20,32 +21,33 @@ interface SwipeCardProps {
   onSwipe(answer: GameAnswer): void;
 }
 
-export function SwipeCard({ text, isNext, answer, onSwipe }: SwipeCardProps) {
+export function SwipeCard({ question, isNext, answer, onSwipe }: SwipeCardProps) {
   const styles = useStyles();
   const isCurrent = !isNext && !answer;
   const { gesture, dragX } = useCardSwipe(isCurrent, onSwipe);
   const motionStyles = useCardMotion({ dragX, isNext, answer });
+  const feedbackStyle = answer && (answer === question.answer ? styles.correct : styles.incorrect);
   return (
     <View aria-hidden={!isCurrent} style={[styles.slot, !isCurrent && styles.inactiveSlot]}>
       <GestureDetector gesture={gesture}>
         <Animated.View
           accessible
           role="figure"
-          aria-label={text}
-          style={[styles.card, motionStyles.card]}
+          aria-label={question.text}
+          style={[styles.card, feedbackStyle, motionStyles.card]}
         >
           <Animated.View style={[StyleSheet.absoluteFill, styles.outline, motionStyles.outline]} />
-          <View aria-hidden>
-            <Animated.View style={[styles.stamp, motionStyles.closedStamp]}>
+          <View>
+            <Animated.View aria-hidden style={[styles.stamp, motionStyles.closedStamp]}>
               <Tag icon="arrow-back" tone="accent" label="CLOSED" />
             </Animated.View>
-            <Animated.View style={[StyleSheet.absoluteFill, styles.stamp, motionStyles.openStamp]}>
+            <Animated.View aria-hidden style={[styles.stamp, motionStyles.openStamp]}>
               <Tag icon="arrow-forward" tone="accent" label="OPEN" />
             </Animated.View>
+            <Text variant="titleLarge" align="center" maxFontSizeMultiplier={MAX_QUESTION_SCALE}>
+              {question.text}
+            </Text>
           </View>
-          <Text variant="titleLarge" align="center" maxFontSizeMultiplier={MAX_QUESTION_SCALE}>
-            {text}
-          </Text>
         </Animated.View>
       </GestureDetector>
     </View>
@@ -59,19 +61,19 @@ const useStyles = createStyleHook((palette) => ({
   card: {
     flex: 1,
     justifyContent: 'center',
-    gap: spacing.smd,
     padding: spacing.md,
-    paddingBottom: spacing.xxl,
     overflow: 'hidden',
     borderRadius: cornerRadius.xl,
     backgroundColor: palette.card,
     boxShadow: `0 0 0 1px ${palette.line}, 0 6px 16px ${palette.shadow}`,
     transformOrigin: 'bottom',
   },
+  correct: { backgroundColor: palette.good.tint },
+  incorrect: { backgroundColor: palette.weak.tint },
   outline: {
     borderWidth: 2,
     borderColor: palette.accent.foreground,
     borderRadius: cornerRadius.xl,
   },
-  stamp: { alignItems: 'center' },
+  stamp: { position: 'absolute', bottom: '100%', alignSelf: 'center', paddingBottom: spacing.smd },
 }));

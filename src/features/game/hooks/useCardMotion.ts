@@ -9,7 +9,6 @@ import {
 
 import type { GameAnswer } from '../../../rules/game';
 import { durationMs } from '../../../theme';
-import { SWIPE_THRESHOLD } from '../lib/swipe';
 
 /** How far the next card shows below the current one, in points. */
 export const STACK_OFFSET = 14;
@@ -17,6 +16,7 @@ export const STACK_OFFSET = 14;
 const STACK_SCALE = 0.92;
 const EXIT_DISTANCE = 400;
 const EXIT_OFFSETS = { open: EXIT_DISTANCE, closed: -EXIT_DISTANCE };
+const STAMP_FADE_DISTANCE = 48;
 const TILT_DEGREES_PER_POINT = 0.06;
 
 interface CardMotionOptions {
@@ -27,10 +27,9 @@ interface CardMotionOptions {
   answer: GameAnswer | undefined;
 }
 
-/** Rises from 0 at rest to 1 at the distance that counts as an answer. */
-function getSwipeProgress(distance: number): number {
+function getStampOpacity(distance: number): number {
   'worklet';
-  return interpolate(distance, [0, SWIPE_THRESHOLD], [0, 1], 'clamp');
+  return interpolate(distance, [0, STAMP_FADE_DISTANCE], [0, 1], 'clamp');
 }
 
 /** The animated styles of one card. Reanimated itself skips the timings under reduced motion. */
@@ -55,9 +54,9 @@ export function useCardMotion({ dragX, isNext, answer }: CardMotionOptions) {
       { scale: interpolate(depth.get(), [0, 1], [1, STACK_SCALE]) },
     ],
   }));
-  const outline = useAnimatedStyle(() => ({ opacity: getSwipeProgress(Math.abs(offsetX.get())) }));
-  const openStamp = useAnimatedStyle(() => ({ opacity: getSwipeProgress(offsetX.get()) }));
-  const closedStamp = useAnimatedStyle(() => ({ opacity: getSwipeProgress(-offsetX.get()) }));
+  const outline = useAnimatedStyle(() => ({ opacity: getStampOpacity(Math.abs(offsetX.get())) }));
+  const openStamp = useAnimatedStyle(() => ({ opacity: getStampOpacity(offsetX.get()) }));
+  const closedStamp = useAnimatedStyle(() => ({ opacity: getStampOpacity(-offsetX.get()) }));
 
   return { card, outline, openStamp, closedStamp };
 }

@@ -1,7 +1,7 @@
 import type { GameAnswer } from '../../../rules/game';
 
 /** The horizontal distance, in points, at which a slow drag counts as an answer. */
-export const SWIPE_THRESHOLD = 90;
+const SWIPE_THRESHOLD = 90;
 
 /** Below this distance a movement is treated as accidental, whatever its velocity. */
 const MIN_FLICK_DISTANCE = 32;

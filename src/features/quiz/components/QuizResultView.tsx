@@ -2,6 +2,7 @@ import { ListItem, ScreenLayout } from '../../../components/ui';
 import { isCorrectResponse, type QuizResponse } from '../../../rules/quiz';
 import { QUIZ_XP_PER_ANSWER } from '../../../rules/xp';
 import { NoXpNote, ResultActions, ResultCard } from '../../rewards';
+import { CorrectLessonsCard } from './CorrectLessonsCard';
 import { MissedQuestionCard } from './MissedQuestionCard';
 
 interface QuizResultViewProps {
@@ -37,6 +38,7 @@ export function QuizResultView({ responses, earnedXp, onRepeat }: QuizResultView
       {missedResponses.map((response) => (
         <MissedQuestionCard key={response.question.id} {...response} />
       ))}
+      <CorrectLessonsCard responses={responses} />
       <ListItem
         isCard
         icon="refresh"
