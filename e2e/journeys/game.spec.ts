@@ -62,8 +62,8 @@ test('check 10: level threshold', async ({ page }) => {
   await answerGameCards(page, 1);
   await finishGameWithTimersPaused(page);
   await expect(getVisibleText(page, 'You reached level 3')).toBeVisible();
-  await saveScreenshot(page, 'level-celebration');
   await page.clock.resume();
+  await saveScreenshot(page, 'level-celebration');
   await pressButton(page, 'Done');
   await expectHomeXp(page, 200);
   await expect(getVisibleText(page, 'Level 3')).toBeVisible();

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { createSeededRandom } from '../../../test/fakes/testDevice';
+import { createSeededRandom } from '../../../dev/samples/seededRandom';
 import { buildReviewCard } from '../../../test/reviewCards';
 import { listLessons } from '../../content/lessons';
 import { listQuizQuestions } from '../../content/quiz';

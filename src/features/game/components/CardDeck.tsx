@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GameAnswer, GameRound } from '../../../rules/game';
@@ -12,6 +13,10 @@ interface CardDeckProps {
 /** From back to front: the next card, the current one, and the previous one on its way out. */
 export function CardDeck({ round: { deck, answers }, onAnswer }: CardDeckProps) {
   const currentIndex = answers.length;
+  // The first cards load the gesture and animation code, so the rest of the board paints first.
+  const isFirstRender = useDeferredValue(false, true);
+  if (isFirstRender) return null;
+
   return (
     <View style={styles.deck}>
       {[currentIndex + 1, currentIndex, currentIndex - 1].map((cardIndex) => {

@@ -24,7 +24,7 @@ const EXAMPLES = [
     direction: { icon: 'arrow-forward', label: 'Swipe right' },
     definition: 'It invites a story, a reason or a view.',
     question: 'What was Lisbon like?',
-    reply: 'Steep! We got lost on the first day and found a tiny fish restaurant.',
+    reply: 'Steep! We got lost on day one and found a lovely little cafe.',
   },
 ] as const;
 

@@ -9,13 +9,15 @@ import { QuestionCard } from './QuestionCard';
 
 interface QuizPlayerProps {
   items: readonly QuizItem[];
-  onFinish(responses: QuizResponse[]): void;
+  /** Resolves once the save has succeeded or failed. */
+  onFinish(responses: QuizResponse[]): Promise<void>;
 }
 
 export function QuizPlayer({ items, onFinish }: QuizPlayerProps) {
   const playHaptic = useHaptics();
   const [itemIndex, setItemIndex] = useState(0);
   const [responses, setResponses] = useState<QuizResponse[]>([]);
+  const [isSaving, setIsSaving] = useState(false);
   const item = getCyclicItem(items, itemIndex);
   const selectedIndex = responses[itemIndex]?.selectedIndex ?? null;
 
@@ -25,9 +27,15 @@ export function QuizPlayer({ items, onFinish }: QuizPlayerProps) {
     setResponses([...responses, response]);
   }
 
+  async function submitResponses() {
+    setIsSaving(true);
+    await onFinish(responses);
+    setIsSaving(false);
+  }
+
   const nextAction =
     itemIndex === items.length - 1
-      ? { label: 'Finish quiz', onPress: () => onFinish(responses) }
+      ? { label: isSaving ? 'Saving' : 'Finish quiz', onPress: submitResponses }
       : { label: 'Next question', onPress: () => setItemIndex(itemIndex + 1) };
 
   return (
