@@ -13,15 +13,13 @@ interface CardDeckProps {
 /** From back to front: the next card, the current one, and the previous one on its way out. */
 export function CardDeck({ round: { deck, answers }, onAnswer }: CardDeckProps) {
   const currentIndex = answers.length;
-  // The first cards load the gesture and animation code, so the rest of the board paints first.
-  const isFirstRender = useDeferredValue(false, true);
-  if (isFirstRender) return null;
-
+  // Mounting a card is the slow part of an answer, so the feedback paints first.
+  const lastMountedIndex = useDeferredValue(currentIndex + 1, -1);
   return (
     <View style={styles.deck}>
       {[currentIndex + 1, currentIndex, currentIndex - 1].map((cardIndex) => {
         const question = deck[cardIndex];
-        if (!question) return null;
+        if (!question || cardIndex > lastMountedIndex) return null;
         return (
           <SwipeCard
             key={question.id}
