@@ -13,6 +13,7 @@ export function ChallengeLayout(
       {...props}
       title="Daily challenge"
       exitButton="back"
+      isFooterRaised
       action={{
         icon: 'calendar-outline',
         label: 'Past challenges',

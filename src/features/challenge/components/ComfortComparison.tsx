@@ -19,32 +19,35 @@ export function ComfortComparison({ day }: { day: ChallengeDay }) {
 function ComfortTile({ label, comfort }: { label: string; comfort: Comfort }) {
   const styles = useStyles();
   return (
-    <Row
+    <Column
       accessible
       role="img"
       aria-label={`${label}: ${comfort}, ${COMFORT_LABELS[comfort]}`}
+      gap="xs"
+      align="center"
       style={styles.tile}
     >
-      <ComfortFace comfort={comfort} size={36} />
-      <Column gap="none" style={styles.text}>
-        <Text variant="caption" color="softText">
-          {label}
-        </Text>
-        <Text variant="label">{COMFORT_LABELS[comfort]}</Text>
-      </Column>
-    </Row>
+      <Text variant="overline" color="softText">
+        {label}
+      </Text>
+      <ComfortFace comfort={comfort} />
+      <Text variant="label" align="center">
+        {COMFORT_LABELS[comfort]}
+      </Text>
+    </Column>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
+  // Two tiles share a line, until large text makes one wider than half of it.
   tile: {
     flexGrow: 1,
-    minWidth: '40%',
+    minWidth: '48%',
     maxWidth: '100%',
-    padding: spacing.sm,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.smd,
     borderWidth: 1,
     borderColor: palette.line,
     borderRadius: cornerRadius.md,
   },
-  text: { flexShrink: 1 },
 }));

@@ -9,7 +9,7 @@ interface OutcomeMessage {
 const OUTCOME_MESSAGES: Record<PredictionOutcome, OutcomeMessage> = {
   better: {
     headline: 'It felt better than you expected',
-    message: 'Worth remembering the next time you hesitate.',
+    message: 'That is worth remembering next time.',
   },
   same: {
     headline: 'It felt as you expected',
@@ -23,7 +23,7 @@ const OUTCOME_MESSAGES: Record<PredictionOutcome, OutcomeMessage> = {
 
 const NO_PREDICTION_MESSAGE: OutcomeMessage = {
   headline: "That's today's challenge done",
-  message: 'There will be a new one tomorrow, if you want it.',
+  message: 'There will be a new one tomorrow.',
 };
 
 export function getOutcomeMessage(day: ChallengeDay): OutcomeMessage {

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Column, FieldError, Row, Text, Touchable } from '../../../components/ui';
 import { useHaptics } from '../../../store/hooks';
 import { cornerRadius, createStyleHook, layoutStyles, spacing } from '../../../theme';
@@ -62,12 +64,24 @@ export function ComfortScale({ label, value, error, onChange, onClear }: Comfort
           </Text>
         </Row>
       ) : (
-        <Text aria-hidden variant="label" color="brand" align="center">
-          {COMFORT_LABELS[value]}
-        </Text>
+        <SelectedLabel comfort={value} />
       )}
       <FieldError message={error} />
     </Column>
+  );
+}
+
+/** The two spacers position the label below the selected face. */
+function SelectedLabel({ comfort }: { comfort: Comfort }) {
+  const styles = useStyles();
+  return (
+    <Row aria-hidden gap="none">
+      <View style={{ flexGrow: comfort - 1 }} />
+      <Text variant="label" color="brand" align="center" style={styles.selectedLabel}>
+        {COMFORT_LABELS[comfort]}
+      </Text>
+      <View style={{ flexGrow: COMFORT_LEVELS.length - comfort }} />
+    </Row>
   );
 }
 
@@ -83,4 +97,5 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: cornerRadius.md,
   },
   selected: { borderColor: palette.brand.foreground },
+  selectedLabel: { minWidth: '20%', flexShrink: 1 },
 }));

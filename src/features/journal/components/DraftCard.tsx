@@ -11,11 +11,11 @@ interface DraftCardProps {
 }
 
 export function DraftCard({ draft, onOpen, onDiscard }: DraftCardProps) {
-  const styles = useStyles();
+  const styles = useDraftCardStyles();
   const preview = draft.wentWell.trim() || draft.improve.trim() || draft.who.trim();
   return (
     <Row gap="none" style={styles.card}>
-      <Touchable onPress={onOpen} style={styles.link}>
+      <Touchable onPress={onOpen} style={styles.content}>
         <Icon name="document-text" size={22} color="okay" />
         <View style={layoutStyles.fill}>
           <Text variant="heading" color="okay">
@@ -29,20 +29,22 @@ export function DraftCard({ draft, onOpen, onDiscard }: DraftCardProps) {
         </View>
         {!onDiscard && <Icon name="chevron-forward" size={18} color="okay" />}
       </Touchable>
-      {onDiscard && (
-        <IconButton icon="trash-outline" label="Discard draft" color="okay" onPress={onDiscard} />
-      )}
+      {onDiscard && <DiscardDraftButton onPress={onDiscard} />}
     </Row>
   );
 }
 
-const useStyles = createStyleHook((palette) => ({
+export function DiscardDraftButton({ onPress }: { onPress(): void }) {
+  return <IconButton icon="trash-outline" label="Discard draft" color="okay" onPress={onPress} />;
+}
+
+export const useDraftCardStyles = createStyleHook((palette) => ({
   card: {
     paddingRight: spacing.xs,
     borderRadius: cornerRadius.lg,
     backgroundColor: palette.okay.tint,
   },
-  link: {
+  content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',

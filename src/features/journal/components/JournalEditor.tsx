@@ -39,6 +39,7 @@ export function JournalEditor({ records, initialValues }: JournalEditorProps) {
       exitButton="close"
       action={savedEntry ? deleteAction : undefined}
       isScrollable={false}
+      isFooterRaised
       footer={<Button label="Save" onPress={saveEntry} />}
     >
       <FormScrollView>

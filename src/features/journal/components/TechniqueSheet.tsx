@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   BottomSheet,
@@ -14,7 +14,7 @@ import {
 import { listTrackLessons } from '../../../content/lessons';
 import { listTracks } from '../../../content/tracks';
 import type { Track } from '../../../content/types';
-import { layoutStyles } from '../../../theme';
+import { layoutStyles, spacing } from '../../../theme';
 import { TechniqueChips, type TechniqueSelection } from './TechniqueChips';
 
 /** Every technique, grouped by track. One track is expanded at a time. */
@@ -51,7 +51,7 @@ function TrackSection({ track, isExpanded, onPress, ...selection }: TrackSection
   const lessons = listTrackLessons(track.id);
   const selectedCount = lessons.filter(({ id }) => selection.selectedIds.includes(id)).length;
   return (
-    <Column>
+    <Column style={isExpanded && styles.expandedSection}>
       <Touchable aria-expanded={isExpanded} onPress={onPress}>
         <Row gap="smd">
           <IconBox icon={track.icon} tone={track.tone} />
@@ -70,3 +70,7 @@ function TrackSection({ track, isExpanded, onPress, ...selection }: TrackSection
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  expandedSection: { paddingBottom: spacing.sm },
+});
