@@ -34,7 +34,7 @@ export function ChallengeFields({ day, form, autosave }: ChallengeFieldsProps) {
           <TaskCard day={{ ...day, isGentler }}>
             <SwitchRow
               label="Gentler version"
-              description="A smaller step, for the same XP"
+              description="A smaller step, same XP"
               isOn={isGentler}
               onChange={switchVersion}
             />
@@ -57,7 +57,7 @@ export function ChallengeFields({ day, form, autosave }: ChallengeFieldsProps) {
           form={form}
           name="fear"
           label="What do you fear might happen?"
-          placeholder="Write it down now, then go and find out. It will be here when you come back."
+          placeholder="Saved as you type, to check afterwards"
         />
       </Card>
       <Card overline="Afterwards (optional)">

@@ -55,11 +55,11 @@ export function ComfortScale({ label, value, error, onChange, onClear }: Comfort
         ))}
       </Row>
       {value === null ? (
-        <Row aria-hidden justify="space-between" align="flex-start">
-          <Text variant="caption" color="softText" style={layoutStyles.shrink}>
+        <Row aria-hidden canWrap style={styles.endLabels}>
+          <Text variant="caption" color="softText">
             {COMFORT_LABELS[1]}
           </Text>
-          <Text variant="caption" color="softText" align="right" style={layoutStyles.shrink}>
+          <Text variant="caption" color="softText" align="right" style={layoutStyles.grow}>
             {COMFORT_LABELS[5]}
           </Text>
         </Row>
@@ -97,5 +97,6 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: cornerRadius.md,
   },
   selected: { borderColor: palette.brand.foreground },
+  endLabels: { rowGap: spacing.none, columnGap: spacing.md },
   selectedLabel: { minWidth: '20%', flexShrink: 1 },
 }));

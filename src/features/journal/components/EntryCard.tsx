@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { Column, Icon, Row, Text, Touchable, useCardStyles } from '../../../components/ui';
+import { Column, Row, Text, Touchable, useCardStyles } from '../../../components/ui';
 import { SETTING_LABELS } from '../../../content/labels';
 import { formatRelativeDate } from '../../../lib/dates';
 import { useStoreSelector } from '../../../store/hooks';
@@ -29,7 +29,6 @@ export function EntryCard({ entry }: { entry: JournalEntry }) {
             {COMFORT_LABELS[entry.comfort]} · {SETTING_LABELS[entry.setting]}
           </Text>
         </View>
-        <Icon name="chevron-forward" size={18} color="softText" />
       </Row>
       <Column gap="xs">
         {entry.who !== null && (

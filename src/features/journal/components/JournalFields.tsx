@@ -55,7 +55,7 @@ export function JournalFields({ form, savedEntry }: JournalFieldsProps) {
           form={form}
           name="who"
           label="Who (optional)"
-          placeholder="A name, or “man at the bus stop”"
+          placeholder="A name or role"
         />
       </Card>
       <Card>

@@ -21,7 +21,7 @@ export function SearchField({ onSearch }: { onSearch(searchText: string): void }
         isLabelHidden
         role="searchbox"
         label="Search reflections"
-        placeholder="Search words or names"
+        placeholder="Search"
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"
