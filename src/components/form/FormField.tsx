@@ -23,7 +23,7 @@ export function FormField<Values, Name extends keyof Values>({
   name,
   children: renderControl,
 }: FormFieldProps<Values, Name>) {
-  const { scrollToField } = useFieldScroller();
+  const { scrollToInvalidField } = useFieldScroller();
   const viewRef = useRef<FieldView>(null);
   const value = useObservedValue(form, ({ values }) => values[name]);
   const error = useObservedValue(form, ({ errors }) => errors[name]);
@@ -32,8 +32,8 @@ export function FormField<Values, Name extends keyof Values>({
   );
 
   useEffect(() => {
-    if (ownRefusal) scrollToField(viewRef.current);
-  }, [ownRefusal, scrollToField]);
+    if (ownRefusal) scrollToInvalidField(viewRef.current);
+  }, [ownRefusal, scrollToInvalidField]);
 
   return (
     <View ref={viewRef} collapsable={false}>

@@ -7,17 +7,18 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
 export type FieldView = ComponentRef<typeof View>;
 
 interface FieldScroller {
-  /** Scrolls as little as possible. If `field` does not fit, its end is shown. */
-  scrollToField(field: FieldView | null): void;
-  /** Keeps `field` in view while the keyboard opens and its text grows. Pass null on blur. */
+  /** Keeps `field` in view when the keyboard opens. Pass null on blur. */
   setFocusedField(field: FieldView | null): void;
+  scrollToFieldIfFocused(field: FieldView | null): void;
+  /** Also closes the keyboard, so that the focused field cannot scroll the error out of view. */
+  scrollToInvalidField(field: FieldView | null): void;
 }
 
 const FieldScrollerContext = createContext<FieldScroller | null>(null);
@@ -42,6 +43,7 @@ export function FormScrollView({ scrollKey, children }: FormScrollViewProps) {
   const viewport = useRef({ offset: 0, height: 0 });
 
   const scroller = useMemo<FieldScroller>(() => {
+    // Scrolls as little as possible. If the range does not fit, its end is shown.
     async function scrollToRange(top: number, bottom: number) {
       const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
       const { offset, height } = viewport.current;
@@ -57,12 +59,20 @@ export function FormScrollView({ scrollKey, children }: FormScrollViewProps) {
       });
     }
 
-    function setFocusedField(field: FieldView | null) {
-      focusedField.current = field;
-      scrollToField(field);
-    }
-
-    return { scrollToField, setFocusedField };
+    return {
+      setFocusedField(field) {
+        focusedField.current = field;
+        scrollToField(field);
+      },
+      scrollToFieldIfFocused(field) {
+        if (field === focusedField.current) scrollToField(field);
+      },
+      scrollToInvalidField(field) {
+        focusedField.current = null;
+        Keyboard.dismiss();
+        scrollToField(field);
+      },
+    };
   }, []);
 
   useEffect(() => {
@@ -77,11 +87,11 @@ export function FormScrollView({ scrollKey, children }: FormScrollViewProps) {
       onScroll={({ nativeEvent }) => {
         viewport.current.offset = nativeEvent.contentOffset.y;
       }}
-      onLayout={({ nativeEvent }) => {
-        viewport.current.height = nativeEvent.layout.height;
-        scroller.scrollToField(focusedField.current);
+      onLayout={({ nativeEvent: { layout } }) => {
+        const hasShrunk = layout.height < viewport.current.height;
+        viewport.current.height = layout.height;
+        if (hasShrunk) scroller.scrollToFieldIfFocused(focusedField.current);
       }}
-      onContentSizeChange={() => scroller.scrollToField(focusedField.current)}
     >
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <FieldScrollerContext value={scroller}>{children}</FieldScrollerContext>

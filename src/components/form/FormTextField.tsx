@@ -20,10 +20,14 @@ export function FormTextField<Name extends string, Values extends Record<Name, s
   name,
   ...inputProps
 }: FormTextFieldProps<Values, Name>) {
-  const { setFocusedField } = useFieldScroller();
+  const { setFocusedField, scrollToFieldIfFocused } = useFieldScroller();
   const viewRef = useRef<FieldView>(null);
   return (
-    <View ref={viewRef} collapsable={false}>
+    <View
+      ref={viewRef}
+      collapsable={false}
+      onLayout={() => scrollToFieldIfFocused(viewRef.current)}
+    >
       <FormField form={form} name={name}>
         {({ value, error, onChange }) => (
           <LabelledInput

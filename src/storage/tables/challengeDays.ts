@@ -28,12 +28,12 @@ export function createChallengeDaysTable(connection: SqlConnection) {
     listByDateRange: (firstDate: LocalDate, lastDate: LocalDate) =>
       table.selectMany('WHERE date BETWEEN ? AND ? ORDER BY date', [firstDate, lastDate]),
 
-    /** Newest first: the days before `today`, and any later day that is done. */
+    /** Newest first. `today` is included only once it is done. */
     listHistoryPage(today: LocalDate, { lastItem, limit }: PageRequest<ChallengeDay>) {
       const cursorCondition = lastItem ? 'AND date < ?' : '';
       const cursor = lastItem ? [lastItem.date] : [];
       return table.selectMany(
-        `WHERE (date < ? OR done) ${cursorCondition} ORDER BY date DESC LIMIT ?`,
+        `WHERE (date <> ? OR done) ${cursorCondition} ORDER BY date DESC LIMIT ?`,
         [today, ...cursor, limit],
       );
     },

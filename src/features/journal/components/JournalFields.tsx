@@ -51,12 +51,7 @@ export function JournalFields({ form, savedEntry }: JournalFieldsProps) {
         <FormField form={form} name="date">
           {(field) => <DateField {...field} maximumDate={maximumDate} />}
         </FormField>
-        <FormTextField
-          form={form}
-          name="who"
-          label="Who (optional)"
-          placeholder="A name or role"
-        />
+        <FormTextField form={form} name="who" label="Who (optional)" placeholder="A name or role" />
       </Card>
       <Card>
         <FormField form={form} name="techniqueLessonIds">

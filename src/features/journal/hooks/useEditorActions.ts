@@ -25,24 +25,25 @@ export function useEditorActions({ entryId, savedEntry }: EditorRecords, form: J
   const navigation = useNavigation();
   const { dispatch, getState } = useStoreInstance();
   const { showToast } = useToast();
-  const hasWrittenDraft = useRef(false);
+  const isInputInDraft = useRef(false);
 
   const autosave = useAutosave(form, async (values) => {
     const isKept = shouldKeepDraft(values, savedEntry);
+    isInputInDraft.current = false;
     await dispatch(isKept ? saveJournalDraft(entryId, values) : discardJournalDraft(entryId));
-    hasWrittenDraft.current = isKept;
+    isInputInDraft.current = isKept;
     return true;
   });
 
   useEffect(
     () => () => {
-      if (hasWrittenDraft.current) showToast({ message: DRAFT_KEPT_MESSAGE });
+      if (isInputInDraft.current) showToast({ message: DRAFT_KEPT_MESSAGE });
     },
     [showToast],
   );
 
   function closeEditor(message: string) {
-    hasWrittenDraft.current = false;
+    isInputInDraft.current = false;
     showToast({ message });
     // The learner may have left while the write was pending.
     if (navigation.isFocused()) navigation.goBack();
