@@ -7,7 +7,7 @@ import {
   type ComponentRef,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
@@ -43,19 +43,15 @@ export function FormScrollView({ scrollKey, children }: FormScrollViewProps) {
   const viewport = useRef({ offset: 0, height: 0 });
 
   const scroller = useMemo<FieldScroller>(() => {
-    // Scrolls as little as possible. If the range does not fit, its end is shown.
-    async function scrollToRange(top: number, bottom: number) {
-      const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
-      const { offset, height } = viewport.current;
-      const targetOffset = Math.max(bottom - height, Math.min(offset, top));
-      if (targetOffset === offset) return;
-      scrollRef.current?.scrollTo({ y: targetOffset, animated: !isMotionReduced });
-    }
-
+    // Scrolls as little as possible. If `field` does not fit, its end is shown.
     function scrollToField(field: FieldView | null) {
       if (!contentRef.current) return;
-      field?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        void scrollToRange(top - spacing.sm, top + height + spacing.sm);
+      field?.measureLayout(contentRef.current, (_left, top, _width, fieldHeight) => {
+        const { offset, height } = viewport.current;
+        const minOffset = top + fieldHeight + spacing.sm - height;
+        const maxOffset = top - spacing.sm;
+        const y = Math.max(minOffset, Math.min(offset, maxOffset));
+        if (y !== offset) scrollRef.current?.scrollTo({ y, animated: false });
       });
     }
 
@@ -74,6 +70,14 @@ export function FormScrollView({ scrollKey, children }: FormScrollViewProps) {
       },
     };
   }, []);
+
+  // A scroll that is requested while the keyboard is still animating can be clamped short.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scroller.scrollToFieldIfFocused(focusedField.current),
+    );
+    return () => subscription.remove();
+  }, [scroller]);
 
   useEffect(() => {
     if (!focusedField.current) scrollRef.current?.scrollTo({ y: 0, animated: false });

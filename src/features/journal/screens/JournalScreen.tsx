@@ -73,9 +73,13 @@ export function JournalScreen({ navigation }: JournalScreenProps<'Journal'>) {
         emptyView={emptyView}
         header={
           <Column gap="smd" style={styles.listHeader}>
-            <ExportPrompt />
-            <DraftList />
             {canSearch && <SearchField key={searchFieldKey} onSearch={setSearchText} />}
+            {searchText === '' && (
+              <>
+                <ExportPrompt />
+                <DraftList />
+              </>
+            )}
           </Column>
         }
       />
