@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import {
   expectHomeXp,
   getButton,
@@ -18,6 +20,7 @@ import {
   saveReflection,
   searchReflections,
 } from '../support/journalActions';
+import { exportData, openSettings } from '../support/settingsActions';
 import { expect, test } from '../support/test';
 
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -166,11 +169,16 @@ test.describe('in Los Angeles', () => {
 test.describe('with the ar-EG locale', () => {
   test.use({ locale: 'ar-EG', timezoneId: 'Africa/Cairo' });
 
-  test('the date is stored as 2027-01-07', async ({ page }) => {
+  test('dates and times are stored as 2027-01-07 and 09:00', async ({ page }) => {
     await openEmptyJournal(page, { time: '2027-01-07T09:00:00+02:00' });
     await addReflection(page);
-    await reloadJournal(page);
-    await getReflection(page, 'Today').click();
-    await expect(page.getByLabel('When was it?')).toHaveValue('2027-01-07');
+    await openSettings(page);
+    await page.getByRole('switch', { name: 'Daily reminder' }).click();
+    await expect(page.getByLabel('Reminder time')).toBeVisible();
+
+    const exportedJson = readFileSync(await exportData(page), 'utf8');
+    expect(exportedJson).toMatch(/"date":\s*"2027-01-07",\s*"setting"/);
+    expect(exportedJson).toMatch(/"localDate":\s*"2027-01-07"/);
+    expect(exportedJson).toMatch(/"reminderTime":\s*"09:00"/);
   });
 });
