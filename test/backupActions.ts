@@ -19,6 +19,7 @@ export async function chooseFile(app, file = { text: EXPORT_V1_TEXT }) {
 /** Confirms the previewed restore on a phone that has data. */
 export async function confirmReplacement(app) {
   await app.pressButton('Restore this file');
+  await app.advanceTime(1000);
   await app.pressButton('Replace my data');
 }
 

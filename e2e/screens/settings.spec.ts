@@ -3,6 +3,7 @@ import {
   getButton,
   getVisibleText,
   openApp,
+  openTab,
   pressButton,
   startAsNewLearner,
 } from '../support/actions';
@@ -56,6 +57,13 @@ test('export and Erase all pass the audit', async ({ page }) => {
   await page.evaluate(interceptStatement, { sql: 'FROM journal_drafts', outcome: 'hang' });
   await pressButton(page, /Export my data/);
   await auditScreen(page, 'settings-exporting');
+});
+
+test("the journal's export offer passes the audit", async ({ page }) => {
+  await openApp(page, { query: '?sample=regular' });
+  await openTab(page, 'Journal');
+  await expect(getButton(page, 'Not now')).toBeVisible();
+  await auditScreen(page, 'journal-export-offer');
 });
 
 test('About and Sources pass the audit', async ({ page }) => {

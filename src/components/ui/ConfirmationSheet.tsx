@@ -1,14 +1,20 @@
+import { useEffect, useState } from 'react';
+
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Column } from './Flex';
 import { Text } from './Text';
+
+/** Longer than the gap between the taps of a double tap. */
+const CONFIRM_DELAY_MS = 600;
 
 interface ConfirmationSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  isConfirmDisabled?: boolean;
+  /** Briefly disables confirming after each new `title`, so that a double tap cannot confirm. */
+  isConfirmDelayed?: boolean;
   /** Set while the confirmed action runs. The sheet then cannot be confirmed or closed. */
   isBusy?: boolean;
   onConfirm(): void;
@@ -21,11 +27,20 @@ export function ConfirmationSheet({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
-  isConfirmDisabled = false,
+  isConfirmDelayed = false,
   isBusy = false,
   onConfirm,
   onCancel,
 }: ConfirmationSheetProps) {
+  const [confirmableTitle, setConfirmableTitle] = useState<string>();
+  const isConfirmDisabled = isBusy || (isConfirmDelayed && confirmableTitle !== title);
+
+  useEffect(() => {
+    if (!isConfirmDelayed) return;
+    const timer = setTimeout(() => setConfirmableTitle(title), CONFIRM_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isConfirmDelayed, title]);
+
   function handleClose() {
     if (!isBusy) onCancel();
   }
@@ -39,7 +54,7 @@ export function ConfirmationSheet({
         <Button
           variant="destructive"
           label={confirmLabel}
-          isDisabled={isConfirmDisabled || isBusy}
+          isDisabled={isConfirmDisabled}
           onPress={onConfirm}
         />
         <Button variant="secondary" label={cancelLabel} isDisabled={isBusy} onPress={onCancel} />

@@ -34,6 +34,8 @@ test.each([
   ['tab indentation', JSON.stringify(JSON.parse(EXPORT_V1_TEXT), null, '\t')],
   ['no indentation', JSON.stringify(JSON.parse(EXPORT_V1_TEXT))],
   ['another key order', JSON.stringify(JSON.parse(EXPORT_V1_TEXT), reverseKeys)],
+  ['no milliseconds', EXPORT_V1_TEXT.replaceAll('.000Z', 'Z')],
+  ['another UTC offset', EXPORT_V1_TEXT.replace('T10:30:00.000Z', ' 16:00:00+05:30')],
   ['escaped non-ASCII text', escapeNonAscii(EXPORT_V1_TEXT)],
 ])('a file with %s gives the same records', (_description, text) => {
   expect(parseBackup(text).backup).toEqual(EXPECTED_BACKUP);
@@ -42,6 +44,7 @@ test.each([
 test.each([
   ['a blank file', ' \n', 'empty'],
   ['plain text', 'Dear diary', 'foreign'],
+  ['an export after a line of text', `Sent from my phone\n${EXPORT_V1_TEXT}`, 'malformed'],
   ['a JSON array', '[1, 2]', 'foreign'],
   ['JSON null', 'null', 'foreign'],
   ["another app's export", '{"app": "other", "formatVersion": 7}', 'foreign'],

@@ -38,7 +38,7 @@ test.each([
   ['journalEntries', { date: '2027-02-29' }, 'the date must be a real date'],
   ['journalEntries', { date: '07/01/2027' }, 'the date must be a real date'],
   ['journalEntries', { createdAt: '2027-04-31T09:00:00.000Z' }, 'must be a real date and time'],
-  ['journalEntries', { createdAt: '2027-04-01T24:00:00.000Z' }, 'must be a real date and time'],
+  ['journalEntries', { createdAt: '2027-04-01T09:00:00' }, 'must be a real date and time'],
   ['journalEntries', { wentWell: '' }, 'must say what went well or what to improve'],
   ['journalEntries', { improve: 'a'.repeat(2001) }, 'must be 2,000 characters or fewer'],
   ['journalEntries', { who: 'a\0b' }, "has a character that Thaw can't store"],

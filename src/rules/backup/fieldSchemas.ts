@@ -1,4 +1,5 @@
 /** Each message is shown to the learner after the field's name: "The date must be a real date". */
+import { DateTime } from 'luxon';
 import * as v from 'valibot';
 
 import { countCharacters, formatInteger } from '../../lib/text';
@@ -8,11 +9,21 @@ import { COMFORT_LEVELS } from '../../types/enums';
 const MAX_INTEGER = 1_000_000;
 
 const TIMESTAMP_PATTERN = /^\d{4}-\d{2}-\d{2}T\d{2}:\d{2}:\d{2}\.\d{3}Z$/;
+const UTC_OFFSET_PATTERN = /:\d{2}(?:\.\d+)?(?:Z|[+-]\d{2}:?\d{2})$/;
 
 /** Uses `Date` because Luxon is too slow for the 100,000 values in a ten-year file. */
 function isValidTimestamp(text: string): boolean {
   // `Date` turns 30 February into 2 March, so the day of the month is compared.
   return TIMESTAMP_PATTERN.test(text) && new Date(text).getUTCDate() === Number(text.slice(8, 10));
+}
+
+/**
+ * Rewrites any ISO 8601 instant as a `Timestamp`, because SQL compares timestamps as text.
+ * Returns other text unchanged, including a time with no offset, which is ambiguous.
+ */
+function normalizeTimestamp(text: string): string {
+  if (TIMESTAMP_PATTERN.test(text) || !UTC_OFFSET_PATTERN.test(text)) return text;
+  return DateTime.fromISO(text.replace(' ', 'T'), { zone: 'utc' }).toISO() ?? text;
 }
 
 export const textSchema = v.pipe(
@@ -57,6 +68,7 @@ export const idListSchema = v.pipe(
 
 export const timestampSchema = v.pipe(
   v.string('must be a date and time'),
+  v.transform(normalizeTimestamp),
   v.check(isValidTimestamp, 'must be a real date and time, written like 2027-01-07T09:30:00.000Z'),
 );
 

@@ -28,7 +28,8 @@ function refuseViolation(violation: Violation): ParseResult {
 function classifyInvalidJson(text: string): Refusal {
   if (text === '') return REFUSALS.empty;
   if (UTF16_START_PATTERN.test(text)) return REFUSALS.wrongEncoding;
-  return text.startsWith('{') ? REFUSALS.malformed : REFUSALS.foreign;
+  const resemblesExport = text.startsWith('{') || text.includes('"formatVersion"');
+  return resemblesExport ? REFUSALS.malformed : REFUSALS.foreign;
 }
 
 function validateRecords(json: unknown): ParseResult {

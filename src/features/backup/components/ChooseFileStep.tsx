@@ -50,7 +50,7 @@ export function ChooseFileStep({ isValidating, refusal, onChooseFile }: ChooseFi
           <EmptyView
             icon="folder-open"
             title="Carry on where you left off"
-            message="Choose a file that you exported from Thaw. You'll see what it holds before anything changes."
+            message="Choose a file that you exported from Thaw. Nothing changes until you confirm."
           />
           <Notice
             icon="phone-portrait"

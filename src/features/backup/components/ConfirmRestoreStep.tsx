@@ -84,6 +84,7 @@ export function ConfirmRestoreStep({
           title="Replace your data?"
           message="Anything in Thaw that isn't in the file will be lost. This can't be undone."
           confirmLabel="Replace my data"
+          isConfirmDelayed
           onConfirm={restoreBackup}
           onCancel={() => setIsConfirming(false)}
         />

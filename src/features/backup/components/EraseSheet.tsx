@@ -1,9 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { ConfirmationSheet, useAnnouncement, useSubmit } from '../../../components/ui';
-
-/** Longer than the gap in a double tap, so that one cannot confirm a step that it opened. */
-const CONFIRM_DELAY_MS = 600;
 
 const STEPS = {
   first: {
@@ -19,8 +16,6 @@ const STEPS = {
   },
 };
 
-type Step = keyof typeof STEPS;
-
 interface EraseSheetProps {
   /** If it rejects, the sheet stays open and offers a retry. */
   onErase(): Promise<void>;
@@ -29,16 +24,10 @@ interface EraseSheetProps {
 
 /** Asks twice before all data is erased. */
 export function EraseSheet({ onErase, onCancel }: EraseSheetProps) {
-  const [step, setStep] = useState<Step>('first');
-  const [enabledStep, setEnabledStep] = useState<Step>();
+  const [step, setStep] = useState<keyof typeof STEPS>('first');
   const [isErasing, setIsErasing] = useState(false);
   const { title, message, confirmLabel } = STEPS[step];
   useAnnouncement(step === 'final' ? `${title} ${message}` : undefined);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setEnabledStep(step), CONFIRM_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [step]);
 
   const eraseData = useSubmit(async () => {
     setIsErasing(true);
@@ -55,7 +44,7 @@ export function EraseSheet({ onErase, onCancel }: EraseSheetProps) {
       message={message}
       confirmLabel={isErasing ? 'Erasing…' : confirmLabel}
       cancelLabel="Keep my data"
-      isConfirmDisabled={enabledStep !== step}
+      isConfirmDelayed
       isBusy={isErasing}
       onConfirm={step === 'first' ? () => setStep('final') : eraseData}
       onCancel={onCancel}

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { Button, Card, ListItem, Row, useSubmit } from '../../../components/ui';
+import { Button, Card, ListItem, Row, useSubmit, useToast } from '../../../components/ui';
 import { useDevice } from '../../../device/deviceContext';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
 import type { StoreState } from '../../../store/rootReducer';
@@ -8,7 +8,7 @@ import { checkExportIsDue } from '../../../store/thunks/backup';
 import { updateProfile } from '../../../store/thunks/profile';
 import { useStoredQuery } from '../../../store/useStoredQuery';
 import type { Timestamp } from '../../../types/time';
-import { useExport } from '../hooks/useExport';
+import { EXPORT_ADVICE, useExport } from '../hooks/useExport';
 import { TaskProgress } from './TaskProgress';
 
 function selectLastExportOrDismissal({ profile }: StoreState): Timestamp | null {
@@ -20,11 +20,14 @@ function selectLastExportOrDismissal({ profile }: StoreState): Timestamp | null 
 export function ExportPrompt() {
   const dispatch = useStoreDispatch();
   const { clock } = useDevice();
+  const { showToast } = useToast();
   const timestamp = useStoreSelector(selectLastExportOrDismissal);
   const { data: isDue } = useStoredQuery(
     useCallback(() => checkExportIsDue(timestamp), [timestamp]),
   );
-  const { progress, exportData } = useExport();
+  const { progress, exportData } = useExport(() =>
+    showToast({ message: `File made. ${EXPORT_ADVICE}` }),
+  );
   const dismissPrompt = useSubmit(() =>
     dispatch(updateProfile({ exportPromptDismissedAt: clock.getNow().timestamp })),
   );

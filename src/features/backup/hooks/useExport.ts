@@ -1,22 +1,23 @@
 import { useState } from 'react';
 
-import { useSubmit, useToast } from '../../../components/ui';
+import { useSubmit } from '../../../components/ui';
 import { useStoreDispatch } from '../../../store/hooks';
 import { shareExport } from '../../../store/thunks/backup';
 import { updateProfile } from '../../../store/thunks/profile';
 import type { Timestamp } from '../../../types/time';
 
+/** Makes no claim that the file was saved, because a cancelled share sheet also resolves. */
+export const EXPORT_ADVICE = 'If you sent it somewhere, check that it arrived.';
+
 /** `progress` is null unless an export is running. */
-export function useExport() {
+export function useExport(onExported: () => void) {
   const dispatch = useStoreDispatch();
-  const { showToast } = useToast();
   const [progress, setProgress] = useState<number | null>(null);
 
   // A separate submission, so that retrying this write does not open the share sheet again.
   const recordExport = useSubmit(async (lastExportAt: Timestamp) => {
     await dispatch(updateProfile({ lastExportAt }));
-    // The share sheet resolves in the same way when it is cancelled.
-    showToast({ message: 'File made. If you sent it, check that it arrived.' });
+    onExported();
   }, "The file was made, but Thaw couldn't note the date.");
 
   const exportData = useSubmit(async () => {

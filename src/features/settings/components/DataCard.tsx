@@ -21,8 +21,8 @@ export function DataCard() {
     <>
       <Card overline="Your data">
         <Text variant="caption" color="softText">
-          Phone backups leave Thaw out, so an export is your only copy. The file is not encrypted:
-          anyone who has it can read your journal.
+          Phone backups leave Thaw out, so export a copy to keep. The file is not encrypted: anyone
+          who has it can read your journal.
         </Text>
         <ExportItem />
         <ListItem

@@ -47,7 +47,7 @@ export function ProfileCard({ profile: { displayName, goal } }: { profile: Profi
         <ListItem
           icon="person"
           title="Name"
-          subtitle={displayName ?? 'Not set'}
+          subtitle={displayName || 'Not set'}
           onPress={() => setOpenSheet('name')}
         />
         <ListItem
