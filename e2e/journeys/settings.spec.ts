@@ -1,9 +1,11 @@
 import { readFileSync } from 'node:fs';
 
 import {
+  completeOnboarding,
   getButton,
   getVisibleText,
   openApp,
+  openTab,
   pressButton,
   startAsNewLearner,
 } from '../support/actions';
@@ -18,6 +20,19 @@ import { expect, test } from '../support/test';
 function readRecords(filePath) {
   return JSON.parse(readFileSync(filePath, 'utf8')).data;
 }
+
+test('check 11: Erase all', async ({ page }) => {
+  await openApp(page, { query: '?sample=regular' });
+  await openTab(page, 'Progress');
+  await expect(getButton(page, /, earned$/).first()).toBeVisible();
+  await pressButton(page, 'Settings');
+  await eraseAllData(page);
+  await completeOnboarding(page);
+  await openTab(page, 'Progress');
+
+  await expect(getVisibleText(page, '0 XP')).toBeVisible();
+  await expect(getVisibleText(page, /^0 of \d+ earned$/)).toBeVisible();
+});
 
 test('export, erase and restore from onboarding gives the same records', async ({ page }) => {
   await openApp(page, { query: '?sample=regular' });

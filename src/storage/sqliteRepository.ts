@@ -4,15 +4,17 @@ import type { Repository } from './repository';
 import { createTables } from './tables';
 import { runInTransaction } from './transaction';
 
-/**
- * Each of these is off by default, and none writes to the file. The exclusive lock is safe because
- * there is one connection.
- */
-const CONNECTION_PRAGMAS = `
-  PRAGMA locking_mode = EXCLUSIVE;
-  PRAGMA foreign_keys = ON;
-  PRAGMA secure_delete = ON;
-`;
+/** None of these writes to the file. */
+const CONNECTION_PRAGMAS = [
+  // Safe because there is one connection.
+  'PRAGMA locking_mode = EXCLUSIVE',
+  'PRAGMA foreign_keys = ON',
+  'PRAGMA secure_delete = ON',
+  // Keeps records out of temporary files, which no purge would reach.
+  'PRAGMA temp_store = MEMORY',
+  // Up to 64 MiB, allocated on demand. The default 2 MiB makes a large restore thrash.
+  'PRAGMA cache_size = -65536',
+].join('; ');
 
 const CHECKPOINT_SQL = 'PRAGMA wal_checkpoint(TRUNCATE)';
 

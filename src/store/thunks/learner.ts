@@ -34,14 +34,15 @@ export function loadLearner(): Thunk {
  * the reminder. Rejects only if nothing was committed: the next launch repeats a failed clean-up.
  */
 export function replaceLearner(replaceRecords: (tables: Tables) => Promise<void>): Thunk {
-  return async (dispatch, _getState, { repository, device }) => {
+  return async (dispatch, getState, { repository, device }) => {
     const now = device.clock.getNow();
     const state = await repository.runTransaction(async (tables) => {
       await replaceRecords(tables);
       // A read after the commit could fail and leave the old learner on screen.
       return readLearnerState(tables, now.localDate);
     });
-    await Promise.allSettled([repository.purgeDeletedData()]);
+    const hadRecords = getState().profile !== null;
+    if (hadRecords) await Promise.allSettled([repository.purgeDeletedData()]);
     dispatch(clockRead(now));
     dispatch(learnerLoaded(state));
     await Promise.allSettled([device.reminders.cancelReminder(), dispatch(loadTodayChallenge())]);

@@ -13,7 +13,7 @@ export function RestoringStep({ progress }: { progress: number }) {
     <ScreenLayout title="Restore">
       <EmptyView icon="download" title="Bringing your data back" message="Please keep Thaw open.">
         <Card style={styles.card}>
-          <TaskProgress label="Restoring" fraction={progress} />
+          <TaskProgress label={progress < 1 ? 'Restoring' : 'Finishing'} fraction={progress} />
         </Card>
       </EmptyView>
     </ScreenLayout>
