@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { loadScenario } from '../../src/content/scenarios';
 import {
   completeOnboarding,
   getButton,
@@ -9,6 +10,10 @@ import {
   pressButton,
   startAsNewLearner,
 } from '../support/actions';
+import { completeChallenge } from '../support/challengeActions';
+import { addReflection } from '../support/journalActions';
+import { finishQuiz, openQuiz } from '../support/quizActions';
+import { openScenario, tapReplies } from '../support/scenarioActions';
 import {
   eraseAllData,
   exportData,
@@ -16,9 +21,26 @@ import {
   restoreFromFile,
 } from '../support/settingsActions';
 import { expect, test } from '../support/test';
+import { createPrepList } from '../support/topicsActions';
 
 function readRecords(filePath) {
   return JSON.parse(readFileSync(filePath, 'utf8')).data;
+}
+
+/** The sample's records are generated, so these add records that the app itself wrote. */
+async function addRecordsThroughScreens(page) {
+  await completeChallenge(page, { note: 'It was fine.' });
+  await openTab(page, 'Journal');
+  await addReflection(page);
+  await createPrepList(page);
+  await page.reload();
+  await openQuiz(page);
+  await finishQuiz(page, { missedCount: 2 });
+  await page.reload();
+  const scenario = loadScenario('coffee-queue');
+  await openScenario(page, scenario);
+  await tapReplies(page, scenario, ['good', 'weak']);
+  await page.reload();
 }
 
 test('check 11: Erase all', async ({ page }) => {
@@ -36,6 +58,7 @@ test('check 11: Erase all', async ({ page }) => {
 
 test('export, erase and restore from onboarding gives the same records', async ({ page }) => {
   await openApp(page, { query: '?sample=regular' });
+  await addRecordsThroughScreens(page);
   await openSettings(page);
   const firstExport = await exportData(page);
   await eraseAllData(page);
