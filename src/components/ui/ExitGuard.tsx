@@ -10,15 +10,18 @@ interface ExitGuardProps {
   message: string;
   confirmLabel: string;
   cancelLabel: string;
+  /** Called when the confirmation opens. */
+  onPrompt?(): void;
 }
 
 /** Asks before the header, Android's back button or iOS's back swipe removes the screen. */
-export function ExitGuard({ isEnabled, ...sheetProps }: ExitGuardProps) {
+export function ExitGuard({ isEnabled, onPrompt, ...sheetProps }: ExitGuardProps) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isEnabled, ({ data }) => {
     Keyboard.dismiss();
+    onPrompt?.();
     setBlockedAction(data.action);
   });
 

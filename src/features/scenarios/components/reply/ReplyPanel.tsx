@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { ExitGuard } from '../../../../components/ui';
 import type { ScenarioNode } from '../../../../content/types';
 import { useDevice } from '../../../../device/deviceContext';
 import { shuffleItems } from '../../../../lib/random';
@@ -8,7 +9,6 @@ import type { InputMethod } from '../../../../types/enums';
 import { ReplyHint } from './ReplyHint';
 import { TapInput } from './TapInput';
 import { TypedInput } from './TypedInput';
-import { UnsentReplyGuard } from './UnsentReplyGuard';
 import { VoiceInput } from './VoiceInput';
 
 interface ReplyPanelProps {
@@ -68,7 +68,13 @@ export function ReplyPanel({
           onSubmit={(text) => onReply({ inputMethod, text })}
         />
       )}
-      <UnsentReplyGuard hasUnsentReply={draft.text.trim() !== ''} />
+      <ExitGuard
+        isEnabled={draft.text.trim() !== ''}
+        title="Leave without sending?"
+        message="The reply you've started won't be kept."
+        confirmLabel="Leave"
+        cancelLabel="Keep my reply"
+      />
     </>
   );
 }
