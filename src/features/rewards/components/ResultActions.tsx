@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row } from '../../../components/ui';
+import { useHasDelayElapsed } from '../../../lib/useHasDelayElapsed';
 
 /** These buttons replace the ones being tapped, so a late tap must not dismiss the result. */
 const ENABLE_DELAY_MS = 700;
@@ -16,13 +16,8 @@ interface ResultActionsProps {
 /** The footer of a quiz or game result. */
 export function ResultActions({ repeatLabel, onRepeat, isDisabled = false }: ResultActionsProps) {
   const navigation = useNavigation();
-  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
+  const hasDelayElapsed = useHasDelayElapsed(ENABLE_DELAY_MS);
   const buttonProps = { isDisabled: isDisabled || !hasDelayElapsed, style: styles.button };
-
-  useEffect(() => {
-    const timer = setTimeout(() => setHasDelayElapsed(true), ENABLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <Row gap="smd" canWrap>

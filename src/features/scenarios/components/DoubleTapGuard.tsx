@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '../../../components/ui';
+import { useHasDelayElapsed } from '../../../lib/useHasDelayElapsed';
 
 export const DOUBLE_TAP_INTERVAL_MS = 400;
 
@@ -16,24 +17,16 @@ interface DoubleTapGuardProps {
  * finger, which the second tap of a double tap would otherwise press.
  */
 export function DoubleTapGuard({ resetKey, children }: DoubleTapGuardProps) {
-  const [isActive, setIsActive] = useState(true);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => {
-      clearTimeout(timer);
-      setIsActive(true);
-    };
-  }, [resetKey]);
+  const isEnabled = useHasDelayElapsed(DOUBLE_TAP_INTERVAL_MS, resetKey);
 
   // A flattened view would reparent its children on each change, and they would lose focus.
   return (
-    <Column collapsable={false} style={isActive && styles.active}>
+    <Column collapsable={false} style={!isEnabled && styles.disabled}>
       {children}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  active: { pointerEvents: 'none' },
+  disabled: { pointerEvents: 'none' },
 });
