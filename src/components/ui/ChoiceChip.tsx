@@ -1,8 +1,5 @@
-import { cornerRadius, createStyleHook, layoutStyles, spacing } from '../../theme';
+import { Chip } from './Chip';
 import { Row } from './Flex';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface ChoiceChipProps {
   label: string;
@@ -12,20 +9,15 @@ interface ChoiceChipProps {
 }
 
 export function ChoiceChip({ label, isSelected, onPress, role = 'radio' }: ChoiceChipProps) {
-  const styles = useStyles();
   return (
-    <Touchable
+    <Chip
       role={role}
-      aria-label={label}
       aria-checked={isSelected}
+      label={label}
+      isSelected={isSelected}
+      icon={role === 'checkbox' && isSelected ? 'checkmark' : undefined}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
-    >
-      {role === 'checkbox' && isSelected && <Icon name="checkmark" size={16} color="onBrand" />}
-      <Text variant="label" color={isSelected ? 'onBrand' : 'text'} style={layoutStyles.shrink}>
-        {label}
-      </Text>
-    </Touchable>
+    />
   );
 }
 
@@ -58,20 +50,3 @@ export function ChoiceGroup<Value extends string>({
     </Row>
   );
 }
-
-const useStyles = createStyleHook((palette) => ({
-  chip: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: 14,
-    paddingVertical: spacing.xs,
-    borderWidth: 1,
-    borderColor: palette.line,
-    borderRadius: cornerRadius.pill,
-    backgroundColor: palette.card,
-  },
-  selected: { borderColor: palette.brand.foreground, backgroundColor: palette.brand.foreground },
-}));

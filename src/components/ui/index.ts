@@ -1,7 +1,9 @@
 export { AnswerButton } from './AnswerButton';
 export { BottomSheet } from './BottomSheet';
-export { Button } from './Button';
+export { Button, type ButtonProps } from './Button';
+export { ButtonPair } from './ButtonPair';
 export { Card, useCardStyles } from './Card';
+export { Chip } from './Chip';
 export { ChoiceChip, ChoiceGroup } from './ChoiceChip';
 export { ConfirmationSheet } from './ConfirmationSheet';
 export { EmptyView } from './EmptyView';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
-import { Button, Row } from '../../../components/ui';
+import { ButtonPair } from '../../../components/ui';
 import { useHasDelayElapsed } from '../../../lib/useHasDelayElapsed';
 
 /** These buttons replace the ones being tapped, so a late tap must not dismiss the result. */
@@ -17,16 +16,12 @@ interface ResultActionsProps {
 export function ResultActions({ repeatLabel, onRepeat, isDisabled = false }: ResultActionsProps) {
   const navigation = useNavigation();
   const hasDelayElapsed = useHasDelayElapsed(ENABLE_DELAY_MS);
-  const buttonProps = { isDisabled: isDisabled || !hasDelayElapsed, style: styles.button };
+  const buttonProps = { isDisabled: isDisabled || !hasDelayElapsed };
 
   return (
-    <Row gap="smd" canWrap>
-      <Button {...buttonProps} variant="secondary" label={repeatLabel} onPress={onRepeat} />
-      <Button {...buttonProps} label="Done" onPress={navigation.goBack} />
-    </Row>
+    <ButtonPair
+      leading={{ ...buttonProps, label: repeatLabel, onPress: onRepeat }}
+      trailing={{ ...buttonProps, label: 'Done', onPress: navigation.goBack }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '47%' },
-});

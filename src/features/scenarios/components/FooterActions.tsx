@@ -1,29 +1,18 @@
-import type { ComponentProps } from 'react';
-import { StyleSheet } from 'react-native';
-
-import { Button, Row } from '../../../components/ui';
-import { spacing } from '../../../theme';
+import { ButtonPair, type ButtonProps } from '../../../components/ui';
 import { DoubleTapGuard } from './DoubleTapGuard';
 
-type FooterAction = Pick<ComponentProps<typeof Button>, 'label' | 'onPress'>;
+type FooterAction = Pick<ButtonProps, 'label' | 'onPress'>;
 
 interface FooterActionsProps {
   primary: FooterAction;
   secondary?: FooterAction;
 }
 
-/** Buttons that replace a control which was just pressed. They stack when the text is large. */
+/** Buttons that replace a control which was just pressed. */
 export function FooterActions({ primary, secondary }: FooterActionsProps) {
   return (
     <DoubleTapGuard>
-      <Row gap="smd" canWrap>
-        {secondary && <Button {...secondary} variant="secondary" style={styles.button} />}
-        <Button {...primary} style={styles.button} />
-      </Row>
+      <ButtonPair leading={secondary} trailing={primary} />
     </DoubleTapGuard>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '47%', paddingHorizontal: spacing.sm },
-});

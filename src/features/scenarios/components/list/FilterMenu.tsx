@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { BottomSheet, ChoiceGroup, Icon, Text, Touchable } from '../../../../components/ui';
-import { cornerRadius, createStyleHook, layoutStyles, spacing } from '../../../../theme';
+import { BottomSheet, Chip, ChoiceGroup } from '../../../../components/ui';
 
 interface FilterMenuProps<Value extends string> {
   label: string;
@@ -20,10 +19,8 @@ export function FilterMenu<Value extends string>({
   value,
   onChange,
 }: FilterMenuProps<Value>) {
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const valueLabel = value ? options[value] : allLabel;
-  const color = value ? 'onBrand' : 'text';
 
   function selectChoice(choice: Value | 'all') {
     setIsOpen(false);
@@ -32,16 +29,13 @@ export function FilterMenu<Value extends string>({
 
   return (
     <>
-      <Touchable
+      <Chip
         aria-label={`${label}: ${valueLabel}`}
+        label={valueLabel}
+        isSelected={value !== undefined}
+        trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
-        style={[styles.chip, value !== undefined && styles.active]}
-      >
-        <Text variant="label" color={color} style={layoutStyles.shrink}>
-          {valueLabel}
-        </Text>
-        <Icon name="chevron-down" size={16} color={color} />
-      </Touchable>
+      />
       {isOpen && (
         <BottomSheet title={label} onClose={() => setIsOpen(false)}>
           <ChoiceGroup<Value | 'all'>
@@ -55,19 +49,3 @@ export function FilterMenu<Value extends string>({
     </>
   );
 }
-
-const useStyles = createStyleHook((palette) => ({
-  chip: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingLeft: 14,
-    paddingRight: spacing.smd,
-    borderWidth: 1,
-    borderColor: palette.line,
-    borderRadius: cornerRadius.pill,
-    backgroundColor: palette.card,
-  },
-  active: { borderColor: palette.brand.foreground, backgroundColor: palette.brand.foreground },
-}));
