@@ -2,11 +2,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
-import { ToastOutlet } from '../components/ui';
+import { ErrorBoundary, ToastOutlet } from '../components/ui';
 import { useDevice } from '../device/deviceContext';
 import { darkPalette, layoutStyles, lightPalette, PaletteContext } from '../theme';
 import type { Appearance } from '../types/enums';
-import { ErrorBoundary } from './ErrorBoundary';
+import { RenderErrorScreen } from './RenderErrorScreen';
 
 interface AppFrameProps {
   appearance: Appearance;
@@ -28,7 +28,11 @@ export function AppFrame({ appearance, children }: AppFrameProps) {
     <PaletteContext value={palette}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View role="main" style={[layoutStyles.fill, { backgroundColor: palette.page }]}>
-        <ErrorBoundary>{children}</ErrorBoundary>
+        <ErrorBoundary
+          renderFallback={(remountApp) => <RenderErrorScreen onRestart={remountApp} />}
+        >
+          {children}
+        </ErrorBoundary>
         <ToastOutlet />
       </View>
     </PaletteContext>

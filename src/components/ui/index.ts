@@ -8,6 +8,7 @@ export { ChoiceChip, ChoiceGroup } from './ChoiceChip';
 export { ConfirmationSheet } from './ConfirmationSheet';
 export { EmptyView } from './EmptyView';
 export { Entrance } from './Entrance';
+export { ErrorBoundary } from './ErrorBoundary';
 export { ExitGuard } from './ExitGuard';
 export { FieldError } from './FieldError';
 export { Column, Row } from './Flex';

@@ -1,6 +1,6 @@
-import { Component, memo, type ReactNode } from 'react';
+import { memo } from 'react';
 
-import { Column } from '../../../components/ui';
+import { Column, ErrorBoundary } from '../../../components/ui';
 import { layoutStyles, usePalette } from '../../../theme';
 import { useSkiaPlot } from '../hooks/useSkiaPlot';
 import type { PlotProps } from '../skia/SkiaPlot';
@@ -17,27 +17,15 @@ function PlotError() {
   );
 }
 
-/** A canvas throws on mount when it cannot get a graphics context. */
-class PlotErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
-  override state = { hasError: false };
-
-  static getDerivedStateFromError() {
-    return { hasError: true };
-  }
-
-  override render() {
-    return this.state.hasError ? <PlotError /> : this.props.children;
-  }
-}
-
 /** The bars or the line. Memoised, so that selecting a point does not redraw the canvas. */
 export const Plot = memo(function Plot({ chart, width }: PlotProps) {
   const plot = useSkiaPlot();
   if (plot.status === 'failed') return <PlotError />;
   if (plot.status !== 'ready' || width === 0) return null;
   return (
-    <PlotErrorBoundary>
+    // A canvas throws on mount when it cannot get a graphics context.
+    <ErrorBoundary renderFallback={() => <PlotError />}>
       <plot.SkiaPlot chart={chart} width={width} />
-    </PlotErrorBoundary>
+    </ErrorBoundary>
   );
 });
