@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { addForegroundListener } from '../lib/appState';
 import { useStoreDispatch } from '../store/hooks';
 import { deleteResidualData } from '../store/thunks/erase';
 import { syncReminder } from '../store/thunks/reminder';
@@ -28,8 +28,7 @@ export function useDeviceSync(): void {
     checkCapabilities();
     void dispatch(deleteResidualData());
     const pollTimer = setInterval(checkClock, CLOCK_POLL_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status !== 'active') return;
+    const subscription = addForegroundListener(() => {
       checkClock();
       checkCapabilities();
     });

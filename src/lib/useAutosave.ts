@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
+import { addForegroundExitListener } from './appState';
 import { createAutosave, type Autosave } from './autosave';
 import type { Form } from './form';
 
@@ -16,9 +16,7 @@ export function useAutosave<Values>(
 
   useEffect(() => {
     const unsubscribeFromForm = form.subscribe(autosave.scheduleSave);
-    const appStateSubscription = AppState.addEventListener('change', (status) => {
-      if (status !== 'active') void autosave.flushChanges();
-    });
+    const appStateSubscription = addForegroundExitListener(autosave.flushChanges);
     return () => {
       unsubscribeFromForm();
       appStateSubscription.remove();

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { listGameQuestions } from '../../../content/gameQuestions';
 import type { Clock } from '../../../device/clock/types';
 import { useDevice } from '../../../device/deviceContext';
+import { addForegroundExitListener } from '../../../lib/appState';
 import { shuffleItems } from '../../../lib/random';
 import type { GameAnswer } from '../../../rules/game';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
@@ -32,9 +32,7 @@ export function useGameSession() {
   useEffect(() => {
     if (status !== 'playing') return;
     const timer = setInterval(() => dispatch(gameTimerTicked(getEpochMs(clock))), TICK_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', (appStatus) => {
-      if (appStatus !== 'active') dispatch(gamePaused());
-    });
+    const subscription = addForegroundExitListener(() => dispatch(gamePaused()));
     return () => {
       clearInterval(timer);
       subscription.remove();

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useDevice } from '../../../device/deviceContext';
 import type { MicrophonePermission } from '../../../device/speech/types';
+import { addForegroundListener } from '../../../lib/appState';
 
 /** Checks the permission on mount and on each return to the foreground. */
 export function useMicrophonePermission() {
@@ -20,9 +20,7 @@ export function useMicrophonePermission() {
     }
 
     void checkPermission();
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'active') void checkPermission();
-    });
+    const subscription = addForegroundListener(checkPermission);
     return () => subscription.remove();
   }, [speech]);
 
