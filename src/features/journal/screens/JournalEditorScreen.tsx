@@ -1,10 +1,16 @@
 import { QueryFallback, ScreenLayout } from '../../../components/ui';
-import type { RootScreenProps } from '../../../types/routes';
+import { loadEditorRecords } from '../../../store/thunks/journalDrafts';
+import { useInitialQuery } from '../../../store/useInitialQuery';
+import type { RootRoutes, RootScreenProps } from '../../../types/routes';
 import { JournalEditor } from '../components/JournalEditor';
-import { useEditorRecords } from '../hooks/useEditorRecords';
 
 export function JournalEditorScreen({ route }: RootScreenProps<'JournalEditor'>) {
-  const query = useEditorRecords(route.params?.entryId);
+  // Navigating to the focused route replaces its params without remounting it.
+  return <EditorLoader key={route.params?.entryId} {...route.params} />;
+}
+
+function EditorLoader({ entryId, initialValues }: NonNullable<RootRoutes['JournalEditor']>) {
+  const query = useInitialQuery(() => loadEditorRecords(entryId));
 
   if (!query.data) {
     return (
@@ -13,5 +19,5 @@ export function JournalEditorScreen({ route }: RootScreenProps<'JournalEditor'>)
       </ScreenLayout>
     );
   }
-  return <JournalEditor records={query.data} initialValues={route.params?.initialValues} />;
+  return <JournalEditor records={query.data} initialValues={initialValues} />;
 }

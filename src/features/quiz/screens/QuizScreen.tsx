@@ -3,20 +3,17 @@ import { useState } from 'react';
 import { QueryFallback, ScreenLayout, useSubmit } from '../../../components/ui';
 import type { QuizResponse } from '../../../rules/quiz';
 import { useStoreDispatch } from '../../../store/hooks';
-import { drawQuiz, finishQuiz, type Quiz } from '../../../store/thunks/quiz';
-import { useStoredQuery } from '../../../store/useStoredQuery';
+import { drawQuiz, finishQuiz } from '../../../store/thunks/quiz';
+import { useInitialQuery } from '../../../store/useInitialQuery';
 import type { RootScreenProps } from '../../../types/routes';
 import { QuizPlayer } from '../components/QuizPlayer';
 import { QuizResultView } from '../components/QuizResultView';
 
 export function QuizScreen({ navigation }: RootScreenProps<'Quiz'>) {
   const dispatch = useStoreDispatch();
-  const query = useStoredQuery(drawQuiz);
-  const [quiz, setQuiz] = useState<Quiz>();
+  const query = useInitialQuery(drawQuiz);
+  const quiz = query.data;
   const [result, setResult] = useState<{ responses: QuizResponse[]; earnedXp: number }>();
-
-  // The query draws again when the date or stored data changes; the screen keeps its first draw.
-  if (!quiz && query.data) setQuiz(query.data);
 
   const saveResult = useSubmit(async (resultId: string, responses: QuizResponse[]) => {
     const earnedXp = await dispatch(finishQuiz(resultId, responses));

@@ -1,8 +1,10 @@
 import { QueryFallback, ScreenLayout } from '../../../components/ui';
 import { loadScenario } from '../../../content/scenarios';
+import { useStoreSelector } from '../../../store/hooks';
+import { openScenario } from '../../../store/thunks/scenarioPlay';
+import { useInitialQuery } from '../../../store/useInitialQuery';
 import type { RootRoutes, RootScreenProps } from '../../../types/routes';
 import { AttemptPlayer } from '../components/AttemptPlayer';
-import { useScenarioSession } from '../hooks/useScenarioSession';
 
 export function ScenarioPlayerScreen({ route }: RootScreenProps<'ScenarioPlayer'>) {
   // Navigating to the focused route replaces its params without remounting it.
@@ -11,22 +13,22 @@ export function ScenarioPlayerScreen({ route }: RootScreenProps<'ScenarioPlayer'
 
 function SessionLoader({ scenarioId, inputMethod = 'tap' }: RootRoutes['ScenarioPlayer']) {
   const scenario = loadScenario(scenarioId);
-  const query = useScenarioSession(scenarioId);
+  const query = useInitialQuery(() => openScenario(scenarioId));
+  const session = useStoreSelector((state) => state.scenarioSession[scenarioId]);
 
-  if (!query.data) {
+  if (!query.data || !session) {
     return (
       <ScreenLayout title={scenario.title} exitButton="close">
         <QueryFallback query={query} />
       </ScreenLayout>
     );
   }
-  const { session, openResult } = query.data;
   return (
     <AttemptPlayer
       key={session.attempt.id}
       scenario={scenario}
       session={session}
-      wasOutdated={openResult === 'outdated'}
+      wasOutdated={query.data === 'outdated'}
       initialInputMethod={inputMethod}
     />
   );
