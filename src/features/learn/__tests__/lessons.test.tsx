@@ -1,10 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { captureButtonPress } from '../../../../test/actions/captureButtonPress';
 import { createTestDevice } from '../../../../test/fakes/testDevice';
 import { buildLessonProgress } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
-import { getLesson } from '../../../content/lessons';
+import { getLesson, listTrackLessons } from '../../../content/lessons';
 import { getSource } from '../../../content/sources';
+import { getTrack } from '../../../content/tracks';
 
 const lesson = getLesson('warm-hello');
 const checkCard = lesson.cards.at(-1);
@@ -89,4 +91,24 @@ test('a failed completion is retried and pays once', async () => {
   await app.pressButton('Retry');
   await app.openTab('Home');
   expect(screen.getByText('20 / 50 XP')).toBeOnTheScreen();
+});
+
+test('a lesson that replaces the open one starts on its first card', async () => {
+  const nextLesson = listTrackLessons(lesson.trackId)[1];
+  const app = await renderApp({ data: { lessonProgress: buildLessonProgress([lesson.id]) } });
+  await app.openTab('Learn');
+  await app.pressButton(new RegExp(getTrack(lesson.trackId).title));
+  const pressNextLesson = captureButtonPress(app, new RegExp(nextLesson.title));
+  await app.pressButton(new RegExp(lesson.title));
+  await app.pressButton('Next');
+  await pressNextLesson();
+  expect(screen.getByRole('heading', { name: nextLesson.cards[0].title })).toBeOnTheScreen();
+});
+
+test('closing a lesson while it is being completed stays on the screen below', async () => {
+  const app = await openLastCard();
+  const buttons = ['Complete lesson', 'Close'].map((name) => screen.getByRole('button', { name }));
+  await act(async () => buttons.forEach(({ props }) => props.onClick({})));
+  await app.advanceTime();
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
 });

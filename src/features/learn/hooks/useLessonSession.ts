@@ -8,7 +8,8 @@ import { useHaptics, useStoreDispatch, useStoreSelector } from '../../../store/h
 import {
   lessonCardOpened,
   lessonCheckAnswered,
-  lessonSessionReset,
+  lessonClosed,
+  selectLessonSession,
 } from '../../../store/slices/lessonSessionSlice';
 
 /** The current card and check answer of `lesson`. Both reset when the screen unmounts. */
@@ -16,7 +17,9 @@ export function useLessonSession(lesson: Lesson) {
   const dispatch = useStoreDispatch();
   const playHaptic = useHaptics();
   const { getRandom } = useDevice();
-  const { cardIndex, selectedChoiceIndex } = useStoreSelector((state) => state.lessonSession);
+  const { cardIndex, selectedChoiceIndex } = useStoreSelector((state) =>
+    selectLessonSession(state, lesson.id),
+  );
   const checkCard = lesson.cards.find((card) => card.type === 'check');
   const [choiceOrder] = useState(() =>
     shuffleItems([...(checkCard?.choices.keys() ?? [])], getRandom),
@@ -24,19 +27,20 @@ export function useLessonSession(lesson: Lesson) {
 
   useEffect(() => {
     return () => {
-      dispatch(lessonSessionReset());
+      dispatch(lessonClosed(lesson.id));
     };
-  }, [dispatch]);
+  }, [dispatch, lesson.id]);
 
   return {
     card: getCyclicItem(lesson.cards, cardIndex),
     cardIndex,
     choiceOrder,
     selectedChoiceIndex,
-    openCard: (index: number) => dispatch(lessonCardOpened(index)),
+    openCard: (index: number) =>
+      dispatch(lessonCardOpened({ lessonId: lesson.id, cardIndex: index })),
     answerCheck(choiceIndex: number) {
       playHaptic(choiceIndex === checkCard?.answer ? 'correct' : 'incorrect');
-      dispatch(lessonCheckAnswered(choiceIndex));
+      dispatch(lessonCheckAnswered({ lessonId: lesson.id, choiceIndex }));
     },
   };
 }
