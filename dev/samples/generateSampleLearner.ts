@@ -1,4 +1,5 @@
 import { addDays } from '../../src/lib/dates';
+import { sumBy } from '../../src/lib/sums';
 import { calculateLevel } from '../../src/rules/levels';
 import type { LearnerData } from '../../src/types/records';
 import type { LocalDate } from '../../src/types/time';
@@ -102,8 +103,6 @@ export function generateSampleLearner(
     data.milestones.longestStreak = Math.max(data.milestones.longestStreak, streak);
   }
 
-  data.milestones.highestLevel = calculateLevel(
-    data.xpEvents.reduce((sum, { amount }) => sum + amount, 0),
-  );
+  data.milestones.highestLevel = calculateLevel(sumBy(data.xpEvents, ({ amount }) => amount));
   return data;
 }

@@ -2,7 +2,7 @@ import firstWords from '../../assets/content/quiz/first-words.json';
 import listening from '../../assets/content/quiz/asking-and-listening.json';
 import { listScenarioSummaries, loadScenario } from '../../src/content/scenarios';
 import { addDays } from '../../src/lib/dates';
-import { shuffleItems } from '../../src/lib/random';
+import { pickRandomItem, shuffleItems } from '../../src/lib/random';
 import { findNextLesson } from '../../src/rules/lessonOrder';
 import {
   calculateGameXp,
@@ -11,7 +11,6 @@ import {
   LESSON_XP,
 } from '../../src/rules/xp';
 import { addXpEvent, type SampleDay } from './sampleDay';
-import { pickRandomItem } from './seededRandom';
 
 export function addLesson(day: SampleDay): void {
   const { lessonProgress, profile } = day.data;

@@ -2,7 +2,7 @@ import { listChallenges } from '../../src/content/challenges';
 import { SETTING_LABELS } from '../../src/content/labels';
 import topics from '../../assets/content/topics.json';
 import { formatShortDate } from '../../src/lib/dates';
-import { shuffleItems } from '../../src/lib/random';
+import { pickRandomItem, shuffleItems } from '../../src/lib/random';
 import { NO_REPEAT_DAY_COUNT, pickDailyChallenge } from '../../src/rules/dailyChallenge';
 import { CHALLENGE_XP, JOURNAL_ENTRY_XP } from '../../src/rules/xp';
 import { SETTINGS } from '../../src/types/enums';
@@ -14,7 +14,6 @@ import {
   PEOPLE,
   WENT_WELL_SENTENCES,
 } from './sampleText';
-import { pickRandomItem } from './seededRandom';
 
 function drawItems<Item>(
   day: SampleDay,

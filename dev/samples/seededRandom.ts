@@ -1,4 +1,3 @@
-import { getCyclicItem } from '../../src/lib/arrays';
 import type { RandomSource } from '../../src/lib/random';
 
 const MODULUS = 2 ** 31 - 1;
@@ -10,8 +9,4 @@ export function createSeededRandom(seed = 20270108): RandomSource {
     state = (state * 48271) % MODULUS;
     return state / MODULUS;
   };
-}
-
-export function pickRandomItem<Item>(items: readonly Item[], getRandom: RandomSource): Item {
-  return getCyclicItem(items, Math.floor(getRandom() * items.length));
 }

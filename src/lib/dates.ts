@@ -37,6 +37,10 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return parseDate(endDate).diff(parseDate(startDate), 'days').days;
 }
 
+export function countDaysSinceEpoch(date: LocalDate): number {
+  return countDaysBetween('1970-01-01', date);
+}
+
 /** The Monday of the ISO week that contains `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
   return parseDate(date).startOf('week').toISODate();

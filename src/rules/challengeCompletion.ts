@@ -44,7 +44,7 @@ export function applyChallengeForm(day: ChallengeDay, values: ChallengeFormValue
 export function getPredictionOutcome({
   expectedComfort,
   actualComfort,
-}: ChallengeDay): PredictionOutcome | null {
+}: Pick<ChallengeDay, 'expectedComfort' | 'actualComfort'>): PredictionOutcome | null {
   if (expectedComfort === null || actualComfort === null) return null;
   if (actualComfort === expectedComfort) return 'same';
   return actualComfort > expectedComfort ? 'better' : 'worse';

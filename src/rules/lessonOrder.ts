@@ -2,7 +2,7 @@ import { findLesson, listLessons, listTrackLessons } from '../content/lessons';
 import { listTracks } from '../content/tracks';
 import type { Lesson } from '../content/types';
 import { getCyclicItem } from '../lib/arrays';
-import { countDaysBetween } from '../lib/dates';
+import { countDaysSinceEpoch } from '../lib/dates';
 import type { Goal } from '../types/enums';
 import type { LocalDate } from '../types/time';
 
@@ -64,5 +64,5 @@ export function findNextLesson(
 
 /** Cycles through the course, one lesson for each date. */
 export function pickReviewLesson(date: LocalDate): Lesson {
-  return getCyclicItem(listLessons(), countDaysBetween('1970-01-01', date));
+  return getCyclicItem(listLessons(), countDaysSinceEpoch(date));
 }

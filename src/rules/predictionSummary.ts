@@ -1,8 +1,9 @@
 import { sumBy } from '../lib/sums';
 import type { PredictionGroup } from '../storage/reports/insightReports';
+import { getPredictionOutcome, type PredictionOutcome } from './challengeCompletion';
 
 /** How many challenges felt better than, the same as, and worse than the learner expected. */
-type OutcomeCounts = Record<'better' | 'same' | 'worse', number>;
+type OutcomeCounts = Record<PredictionOutcome, number>;
 
 export interface PredictionSummary {
   totalCount: number;
@@ -33,10 +34,12 @@ export function summarizePredictions(groups: readonly PredictionGroup[]): Predic
   const totalCount = countChallenges(groups);
   if (totalCount === 0) return null;
 
+  const countOutcome = (outcome: PredictionOutcome) =>
+    countChallenges(groups.filter((group) => getPredictionOutcome(group) === outcome));
   const counts = {
-    better: countChallenges(groups.filter((group) => group.actualComfort > group.expectedComfort)),
-    same: countChallenges(groups.filter((group) => group.actualComfort === group.expectedComfort)),
-    worse: countChallenges(groups.filter((group) => group.actualComfort < group.expectedComfort)),
+    better: countOutcome('better'),
+    same: countOutcome('same'),
+    worse: countOutcome('worse'),
   };
   const expectedSum = sumBy(groups, (group) => group.expectedComfort * group.challengeCount);
   const actualSum = sumBy(groups, (group) => group.actualComfort * group.challengeCount);

@@ -1,7 +1,6 @@
 import { listScenarioSummaries } from '../content/scenarios';
 import type { ScenarioSummary, Topic } from '../content/types';
-import { getCyclicItem } from '../lib/arrays';
-import type { RandomSource } from '../lib/random';
+import { pickRandomItem, type RandomSource } from '../lib/random';
 import type { Setting } from '../types/enums';
 import { MAX_PREP_LIST_NAME_LENGTH, validateTextLength } from './textLimits';
 
@@ -34,7 +33,6 @@ export function chooseRehearsalScenario(
 ): ScenarioSummary {
   const scenarios = listScenarioSummaries().filter((scenario) => scenario.setting === setting);
   return (
-    scenarios.find(({ id }) => !finishedScenarioIds.has(id)) ??
-    getCyclicItem(scenarios, Math.floor(getRandom() * scenarios.length))
+    scenarios.find(({ id }) => !finishedScenarioIds.has(id)) ?? pickRandomItem(scenarios, getRandom)
   );
 }

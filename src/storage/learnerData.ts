@@ -1,3 +1,4 @@
+import { sumBy } from '../lib/sums';
 import type { LearnerData } from '../types/records';
 import type { BulkOperations } from './recordTable';
 import type { Tables } from './tables';
@@ -59,7 +60,7 @@ export async function replaceLearnerData(
   await tables.profile.saveProfile(data.profile);
   await tables.milestones.saveMilestones(data.milestones);
 
-  const totalCount = LIST_NAMES.reduce((sum, name) => sum + data[name].length, 0);
+  const totalCount = sumBy(LIST_NAMES, (name) => data[name].length);
   let insertedCount = 0;
   for (const name of LIST_NAMES) {
     const table: BulkOperations<unknown> = tables[name];

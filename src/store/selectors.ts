@@ -7,6 +7,7 @@ export const selectProfile = (state: StoreState) => state.profile;
 export const selectGoal = (state: StoreState) => state.profile?.goal ?? 'general';
 export const selectToday = (state: StoreState) => state.today.date;
 export const selectTotalXp = (state: StoreState) => state.progress.totalXp;
+export const selectHasXpToday = (state: StoreState) => state.progress.todayXp > 0;
 export const selectCompletedLessonIds = (state: StoreState) => state.progress.completedLessonIds;
 export const selectEarnedBadges = (state: StoreState) => state.progress.earnedBadges;
 export const selectLevelProgress = createSelector([selectTotalXp], calculateLevelProgress);

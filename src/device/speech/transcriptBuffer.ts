@@ -1,12 +1,10 @@
+import { splitWords } from '../../lib/words';
+
 /** A gap this long between two results counts as a pause in speech. */
 const MIN_PAUSE_MS = 1_500;
 
 /** Below this length, a revision can halve a partial result ("a bout" becomes "about"). */
 const MIN_STABLE_WORD_COUNT = 3;
-
-function splitWords(text: string): string[] {
-  return text.toLowerCase().match(/[\p{L}\p{N}'’]+/gu) ?? [];
-}
 
 /** Returns true when `nextText` starts a new segment instead of revising `previousText`. */
 function isRestart(previousText: string, nextText: string, followsPause: boolean): boolean {

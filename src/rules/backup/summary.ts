@@ -1,3 +1,4 @@
+import { sumBy } from '../../lib/sums';
 import type { DataSummary } from '../../storage/reports/backupReports';
 import type { LearnerData } from '../../types/records';
 
@@ -9,6 +10,6 @@ export function summarizeData(data: LearnerData): DataSummary {
     attemptCount: data.attempts.filter(({ status }) => status === 'finished').length,
     challengeCount: data.challengeDays.filter(({ done }) => done).length,
     prepListCount: data.prepLists.length,
-    totalXp: data.xpEvents.reduce((sum, { amount }) => sum + amount, 0),
+    totalXp: sumBy(data.xpEvents, ({ amount }) => amount),
   };
 }

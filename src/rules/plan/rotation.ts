@@ -1,5 +1,5 @@
 import { getCyclicItem } from '../../lib/arrays';
-import { countDaysBetween } from '../../lib/dates';
+import { countDaysSinceEpoch } from '../../lib/dates';
 import type { LocalDate } from '../../types/time';
 
 /** Returns `items` rotated by one position every `intervalDayCount` days. */
@@ -8,6 +8,6 @@ export function rotateByDate<Item>(
   date: LocalDate,
   intervalDayCount = 1,
 ): Item[] {
-  const offset = Math.floor(countDaysBetween('1970-01-01', date) / intervalDayCount);
+  const offset = Math.floor(countDaysSinceEpoch(date) / intervalDayCount);
   return items.map((_, index) => getCyclicItem(items, offset + index));
 }

@@ -1,18 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ProgressBar, Tag, useAnnouncement } from '../../../components/ui';
-import { formatCount } from '../../../lib/text';
+import { formatCount, formatDuration } from '../../../lib/text';
 import { GAME_DURATION_SECONDS } from '../../../rules/game';
 import { useStoreSelector } from '../../../store/hooks';
 import { selectRemainingSeconds } from '../../../store/slices/gameSessionSlice';
 import { layoutStyles } from '../../../theme';
 
 const WARNING_SECONDS = 10;
-
-/** Example: 42 becomes "0:42". */
-function formatDuration(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 /** The only subscriber to the remaining time, so nothing else re-renders as it runs. */
 export function GameTimer() {

@@ -1,7 +1,6 @@
-import { formatCount, formatInteger } from '../../../lib/text';
+import { formatCount, formatInteger, preventLineBreaks } from '../../../lib/text';
 import type { PredictionSummary } from '../../../rules/predictionSummary';
 
-const NO_BREAK_SPACE = '\u00a0';
 const OUTCOMES = ['better', 'same', 'worse'] as const;
 
 const HEADLINES: Record<PredictionSummary['usualOutcome'], string> = {
@@ -28,7 +27,7 @@ export function getPredictionHeadline({
   if (usualOutcome === 'mixed') return headline;
   if (totalCount === 1) return `${headline} the first time`;
   const frequency = `${formatCount(counts[usualOutcome], 'time')} in ${formatInteger(totalCount)}`;
-  return `${headline} ${frequency.replaceAll(' ', NO_BREAK_SPACE)}`;
+  return `${headline} ${preventLineBreaks(frequency)}`;
 }
 
 /** Explains the averages and counts every outcome that the headline leaves out. */

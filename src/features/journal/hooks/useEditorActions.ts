@@ -5,6 +5,7 @@ import { useSubmit, useToast } from '../../../components/ui';
 import { useAutosave } from '../../../lib/useAutosave';
 import { shouldKeepDraft } from '../../../rules/journalForm';
 import { useStoreInstance } from '../../../store/hooks';
+import { selectHasXpToday } from '../../../store/selectors';
 import {
   discardJournalDraft,
   saveJournalDraft,
@@ -59,7 +60,7 @@ export function useEditorActions({ entryId, savedEntry }: EditorRecords, form: J
       closeEditor(
         result.status === 'created'
           ? getCreatedMessage(result.earnedXp)
-          : getUpdatedMessage(getState().progress.todayXp > 0),
+          : getUpdatedMessage(selectHasXpToday(getState())),
       );
       return true;
     }),

@@ -2,11 +2,16 @@ import { useState } from 'react';
 
 import { Card, useSubmit } from '../../../components/ui';
 import { trimToNull } from '../../../lib/text';
-import { MAX_DISPLAY_NAME_LENGTH, validateTextLength } from '../../../rules/textLimits';
 import { useStoreDispatch } from '../../../store/hooks';
 import { completeOnboarding } from '../../../store/thunks/onboarding';
 import type { Goal } from '../../../types/enums';
-import { DEFAULT_REMINDER_TIME, DisplayNameField, GoalPicker, ReminderFields } from '../../profile';
+import {
+  DEFAULT_REMINDER_TIME,
+  DisplayNameField,
+  GoalPicker,
+  ReminderFields,
+  validateDisplayName,
+} from '../../profile';
 import { IntroStep } from '../components/IntroStep';
 import { QuestionStep } from '../components/QuestionStep';
 import { useOnboardingSteps } from '../hooks/useOnboardingSteps';
@@ -19,7 +24,7 @@ export function OnboardingScreen() {
   const [reminder, setReminder] = useState({ isEnabled: false, time: DEFAULT_REMINDER_TIME });
 
   function confirmName() {
-    if (!validateTextLength(name, MAX_DISPLAY_NAME_LENGTH)) showNextStep();
+    if (!validateDisplayName(name)) showNextStep();
   }
 
   const saveProfile = useSubmit(() =>

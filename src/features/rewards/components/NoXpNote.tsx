@@ -3,11 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Card, ListItem, Text } from '../../../components/ui';
 import { CHALLENGE_XP } from '../../../rules/xp';
 import { useStoreSelector } from '../../../store/hooks';
+import { selectHasXpToday } from '../../../store/selectors';
 
 /** Explains a result that paid nothing and, if today has no XP yet, offers a way to earn some. */
 export function NoXpNote({ reason }: { reason: string }) {
   const navigation = useNavigation();
-  const hasXpToday = useStoreSelector((state) => state.progress.todayXp > 0);
+  const hasXpToday = useStoreSelector(selectHasXpToday);
   return (
     <Card overline="No XP this time">
       <Text color="softText">{reason}</Text>

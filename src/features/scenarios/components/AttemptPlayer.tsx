@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { Notice, Text, useSubmit } from '../../../components/ui';
 import type { Scenario } from '../../../content/types';
-import { formatCount } from '../../../lib/text';
+import { formatCount, preventLineBreaks } from '../../../lib/text';
 import { countScenarioTurns, replayTurns } from '../../../rules/scenarioConversation';
 import type { ScenarioSession } from '../../../rules/scenarioSession';
 import { useStoreDispatch } from '../../../store/hooks';
@@ -11,8 +11,6 @@ import { restartScenario, submitReply } from '../../../store/thunks/scenarioPlay
 import type { InputMethod } from '../../../types/enums';
 import { ConversationLayout } from './ConversationLayout';
 import { FooterActions } from './FooterActions';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface AttemptPlayerProps {
   scenario: Scenario;
@@ -42,7 +40,7 @@ export function AttemptPlayer({
   const turnText = isFinished
     ? 'Finished'
     : `Turn ${turns.length + 1} of ${countScenarioTurns(scenario)}`;
-  const pointsText = formatCount(attempt.score, 'point').replace(' ', NO_BREAK_SPACE);
+  const pointsText = preventLineBreaks(formatCount(attempt.score, 'point'));
 
   function renderFooter() {
     if (isFinished)

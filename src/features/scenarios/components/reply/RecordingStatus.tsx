@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Row, Text } from '../../../../components/ui';
 import { MAX_RECORDING_MS } from '../../../../device/speech/types';
+import { formatDuration } from '../../../../lib/text';
 import { cornerRadius, createStyleHook, layoutStyles } from '../../../../theme';
 
 /** Each bar's share of the meter's height at full level. */
@@ -41,7 +42,7 @@ export function RecordingStatus({ level }: { level: number }) {
         })}
       </Row>
       <Text role="timer" variant="caption" color="softText" style={layoutStyles.fill}>
-        0:{String(secondsLeft).padStart(2, '0')}
+        {formatDuration(secondsLeft)}
       </Text>
     </Row>
   );
