@@ -47,7 +47,12 @@ function findBestMatch(words: ReadonlySet<string>, options: readonly ScenarioOpt
       overlap: countOverlap(words, option),
     }))
     .filter((match) => match.overlap > 0)
-    .sort((a, b) => b.overlap - a.overlap || b.points - a.points || a.index - b.index);
+    .sort(
+      (first, second) =>
+        second.overlap - first.overlap ||
+        second.points - first.points ||
+        first.index - second.index,
+    );
   return bestMatch;
 }
 

@@ -4,7 +4,7 @@ export const SCENARIO_XP_CAP = 30;
 export const QUIZ_XP_PER_ANSWER = 5;
 export const GAME_DAILY_XP_CAP = 20;
 export const JOURNAL_ENTRY_XP = 10;
-export const JOURNAL_DAILY_XP_CAP = 2 * JOURNAL_ENTRY_XP;
+const JOURNAL_DAILY_XP_CAP = 2 * JOURNAL_ENTRY_XP;
 
 /** Pays the improvement over `previousBestScore`, with both scores capped. */
 export function calculateScenarioXp(score: number, previousBestScore: number): number {

@@ -10,7 +10,7 @@ export const durationMs = { fast: 120, normal: 200, slow: 320 } as const;
 export const MIN_TARGET_SIZE = 44;
 
 /** Width of the single centred column on tablets. */
-export const MAX_CONTENT_WIDTH = 600;
+const MAX_CONTENT_WIDTH = 600;
 
 export const layoutStyles = StyleSheet.create({
   centredColumn: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },

@@ -106,7 +106,7 @@ export interface ChallengeDay {
   /** Recorded before the challenge. */
   expectedComfort: Comfort | null;
   fear: string | null;
-  /** Recorded with `done`. */
+  /** Autosaved like the other answers, so it can be set while `done` is false. */
   actualComfort: Comfort | null;
 }
 

@@ -11,7 +11,7 @@ export type LearnRoutes = {
 
 export type PracticeRoutes = {
   Practice: undefined;
-  ScenarioList: { inputMethod?: InputMethod; setting?: Setting } | undefined;
+  ScenarioList: { inputMethod?: InputMethod } | undefined;
   QuickHelp: undefined;
 };
 

@@ -1,2 +1,3 @@
 export { SourceItem } from './components/SourceItem';
-export { getFindingHeading, SourceSheet } from './components/SourceSheet';
+export { SourceSheet } from './components/SourceSheet';
+export { getFindingHeading } from './lib/sourceKinds';

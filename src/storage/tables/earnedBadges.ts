@@ -9,7 +9,5 @@ export function createEarnedBadgesTable(connection: SqlConnection) {
     columns: { badgeId: 'plain', earnedAt: 'plain' },
   });
 
-  return {
-    ...table.bulkOperations,
-  };
+  return table.bulkOperations;
 }

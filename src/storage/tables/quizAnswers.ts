@@ -15,7 +15,5 @@ export function createQuizAnswersTable(connection: SqlConnection) {
     },
   });
 
-  return {
-    ...table.bulkOperations,
-  };
+  return table.bulkOperations;
 }

@@ -9,7 +9,7 @@ import { formatCount } from '../../../lib/text';
 import { loadScenarioStatuses } from '../../../store/thunks/scenarioResults';
 import { useStoredQuery } from '../../../store/useStoredQuery';
 import { spacing } from '../../../theme';
-import type { Difficulty, InputMethod } from '../../../types/enums';
+import type { Difficulty, InputMethod, Setting } from '../../../types/enums';
 import type { PracticeScreenProps } from '../../../types/routes';
 import { FilterMenu } from '../components/list/FilterMenu';
 import { ScenarioRow } from '../components/list/ScenarioRow';
@@ -20,9 +20,9 @@ const TITLES: Record<InputMethod, string> = {
   text: 'Typing practice',
 };
 
-export function ScenarioListScreen({ navigation, route }: PracticeScreenProps<'ScenarioList'>) {
-  // The setting lives in the params, so a link can change it while the list is mounted.
-  const { inputMethod = 'tap', setting } = route.params ?? {};
+export function ScenarioListScreen({ route }: PracticeScreenProps<'ScenarioList'>) {
+  const inputMethod = route.params?.inputMethod ?? 'tap';
+  const [setting, setSetting] = useState<Setting>();
   const [difficulty, setDifficulty] = useState<Difficulty>();
   const query = useStoredQuery(loadScenarioStatuses);
   const statuses = query.data;
@@ -45,7 +45,7 @@ export function ScenarioListScreen({ navigation, route }: PracticeScreenProps<'S
           allLabel="Any setting"
           options={SETTING_LABELS}
           value={setting}
-          onChange={(value) => navigation.setParams({ setting: value })}
+          onChange={setSetting}
         />
       </Row>
       <Text aria-live="polite" variant="overline" color="softText">

@@ -1,12 +1,7 @@
 import { BottomSheet, Column, Overline, Row, Tag, Text } from '../../../components/ui';
 import { formatShortCitation } from '../../../content/sources';
 import type { Source } from '../../../content/types';
-import { SOURCE_KINDS } from '../lib/sourceKinds';
-
-/** Only empirical work is said to have found something. */
-export function getFindingHeading({ kind }: Source): string {
-  return kind === 'study' || kind === 'meta-analysis' ? 'What it found' : 'What it says';
-}
+import { getFindingHeading, SOURCE_KINDS } from '../lib/sourceKinds';
 
 export function SourceSheet({ source, onClose }: { source: Source; onClose(): void }) {
   return (

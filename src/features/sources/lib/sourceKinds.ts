@@ -8,3 +8,8 @@ export const SOURCE_KINDS: Record<Source['kind'], { label: string; icon: IconNam
   theory: { label: 'Theory', icon: 'bulb', tone: 'okay' },
   book: { label: 'Book', icon: 'book', tone: 'brand' },
 };
+
+/** Only empirical work is said to have found something. */
+export function getFindingHeading({ kind }: Source): string {
+  return kind === 'study' || kind === 'meta-analysis' ? 'What it found' : 'What it says';
+}
