@@ -1,108 +1,86 @@
-import firstWords from '../../assets/content/quiz/first-words.json';
-import listening from '../../assets/content/quiz/asking-and-listening.json';
+import { listQuizQuestions } from '../../src/content/quiz';
 import { listScenarioSummaries, loadScenario } from '../../src/content/scenarios';
-import { addDays } from '../../src/lib/dates';
-import { pickRandomItem, shuffleItems } from '../../src/lib/random';
+import type { ScenarioNode } from '../../src/content/types';
+import { pickRandomItem } from '../../src/lib/random';
 import { findNextLesson } from '../../src/rules/lessonOrder';
+import { selectQuizItems } from '../../src/rules/quiz';
+import { scheduleReview } from '../../src/rules/reviewSchedule';
+import { replayTurns } from '../../src/rules/scenarioConversation';
+import type { Reply } from '../../src/rules/scenarioReply';
+import { applyReply, createSession } from '../../src/rules/scenarioSession';
 import {
   calculateGameXp,
   calculateQuizXp,
   calculateScenarioXp,
   LESSON_XP,
 } from '../../src/rules/xp';
+import type { QuizAnswer } from '../../src/types/records';
 import { addXpEvent, type SampleDay } from './sampleDay';
 
+function listCompletedLessonIds({ data }: SampleDay): string[] {
+  return data.lessonProgress.map(({ lessonId }) => lessonId);
+}
+
 export function addLesson(day: SampleDay): void {
-  const { lessonProgress, profile } = day.data;
-  const lesson = findNextLesson(
-    profile.goal,
-    lessonProgress.map(({ lessonId }) => lessonId),
-  );
+  const lesson = findNextLesson(day.data.profile.goal, listCompletedLessonIds(day));
   if (!lesson) return;
-  lessonProgress.push({ lessonId: lesson.id, completedAt: day.createTimestamp() });
+  day.data.lessonProgress.push({ lessonId: lesson.id, completedAt: day.createTimestamp() });
   addXpEvent(day, 'lesson', lesson.id, LESSON_XP);
+}
+
+/** Good replies become more likely with experience. */
+function chooseReply({ experience, getRandom }: SampleDay, { options }: ScenarioNode): Reply {
+  const isSkilful = getRandom() < 0.2 + 0.4 * experience;
+  const candidates = options.filter(({ rating }) => !isSkilful || rating === 'good');
+  return {
+    inputMethod: 'tap',
+    optionIndex: options.indexOf(pickRandomItem(candidates, getRandom)),
+  };
 }
 
 export function addAttempt(day: SampleDay): void {
   const { data, getRandom } = day;
   const scenario = loadScenario(pickRandomItem(listScenarioSummaries(), getRandom).id);
-  const id = day.createId();
-  const startedAt = day.createTimestamp();
-  let score = 0;
-  let turnIndex = 0;
-  let nodeId = scenario.startNodeId;
-  for (;;) {
-    const node = scenario.nodes.find((candidate) => candidate.id === nodeId);
-    if (!node || node.isEnd) break;
-    const isSkilful = getRandom() < 0.2 + 0.4 * day.experience;
-    const option = pickRandomItem(
-      node.options.filter(({ rating }) => !isSkilful || rating === 'good'),
-      getRandom,
-    );
-    data.attemptTurns.push({
-      attemptId: id,
-      turnIndex,
-      nodeId,
-      optionIndex: node.options.indexOf(option),
-      inputMethod: 'tap',
-      replyText: option.text,
-      points: option.points,
-      rating: option.rating,
-      lessonId: option.lessonId,
-      at: day.createTimestamp(),
-    });
-    score += option.points;
-    turnIndex += 1;
-    nodeId = option.nextNodeId;
+  let session = createSession(scenario, day.createId(), day.createTimestamp());
+  while (session.attempt.status === 'in_progress') {
+    const { node } = replayTurns(scenario, session.turns).prompt;
+    session = applyReply(scenario, session, chooseReply(day, node), day.createTimestamp());
   }
+
+  const { attempt, turns } = session;
   const previousScores = data.attempts
     .filter(({ scenarioId }) => scenarioId === scenario.id)
-    .map((attempt) => attempt.score);
-  data.attempts.push({
-    id,
-    scenarioId: scenario.id,
-    mode: 'tap',
-    score,
-    maxScore: turnIndex * 10,
-    startedAt,
-    finishedAt: day.createTimestamp(),
-    status: 'finished',
-    currentNodeId: nodeId,
-  });
-  addXpEvent(day, 'scenario', id, calculateScenarioXp(score, Math.max(0, ...previousScores)));
+    .map(({ score }) => score);
+  const earnedXp = calculateScenarioXp(attempt.score, Math.max(0, ...previousScores));
+  data.attempts.push(attempt);
+  data.attemptTurns.push(...turns);
+  addXpEvent(day, 'scenario', attempt.id, earnedXp);
+}
+
+function updateReviewCard({ data: { reviewCards }, date }: SampleDay, answer: QuizAnswer): void {
+  const index = reviewCards.findIndex(({ questionId }) => questionId === answer.questionId);
+  if (index === -1) reviewCards.push(scheduleReview(undefined, answer, date));
+  else reviewCards[index] = scheduleReview(reviewCards[index], answer, date);
 }
 
 export function addQuiz(day: SampleDay): void {
   const { data, getRandom } = day;
   const resultId = day.createId();
   const at = day.createTimestamp();
-  const done = new Set(data.lessonProgress.map(({ lessonId }) => lessonId));
-  const answers = shuffleItems(
-    [...firstWords, ...listening].filter((q) => done.size === 0 || done.has(q.lessonId)),
-    getRandom,
-  )
-    .slice(0, 5)
-    .map(({ id, lessonId }) => ({
-      resultId,
-      questionId: id,
-      lessonId,
-      isCorrect: getRandom() < 0.65 + 0.2 * day.experience,
-      at,
-    }));
-  for (const { questionId, lessonId, isCorrect } of answers) {
-    data.reviewCards = data.reviewCards.filter((card) => card.questionId !== questionId);
-    data.reviewCards.push({
-      questionId,
-      lessonId,
-      dueDate: addDays(day.date, isCorrect ? 30 : 1),
-      lastReviewDate: day.date,
-      wasLastCorrect: isCorrect,
-      stability: 3,
-      difficulty: 5,
-      reviewCount: 1,
-      lapseCount: 0,
-    });
-  }
+  const history = {
+    completedLessonIds: listCompletedLessonIds(day),
+    reviewCards: data.reviewCards,
+    today: day.date,
+  };
+  const answers = selectQuizItems(listQuizQuestions(), history, getRandom).map(({ question }) => ({
+    resultId,
+    questionId: question.id,
+    lessonId: question.lessonId,
+    isCorrect: getRandom() < 0.65 + 0.2 * day.experience,
+    at,
+  }));
+  for (const answer of answers) updateReviewCard(day, answer);
+
   const correct = answers.filter(({ isCorrect }) => isCorrect).length;
   data.quizAnswers.push(...answers);
   data.quizResults.push({ id: resultId, kind: 'quiz', correct, total: answers.length, at });

@@ -1,6 +1,6 @@
 import { listChallenges } from '../../src/content/challenges';
 import { SETTING_LABELS } from '../../src/content/labels';
-import topics from '../../assets/content/topics.json';
+import { listTopics } from '../../src/content/topics';
 import { formatShortDate } from '../../src/lib/dates';
 import { pickRandomItem, shuffleItems } from '../../src/lib/random';
 import { NO_REPEAT_DAY_COUNT, pickDailyChallenge } from '../../src/rules/dailyChallenge';
@@ -69,7 +69,7 @@ export function addJournalEntry(day: SampleDay): void {
 
 export function addPrepList(day: SampleDay): void {
   const eventType = pickRandomItem(SETTINGS, day.getRandom);
-  const matchingTopics = topics.filter(({ eventTypes }) => eventTypes.includes(eventType));
+  const matchingTopics = listTopics().filter(({ eventTypes }) => eventTypes.includes(eventType));
   day.data.prepLists.push({
     id: day.createId(),
     name: `${SETTING_LABELS[eventType]}, ${formatShortDate(day.date)}`,
