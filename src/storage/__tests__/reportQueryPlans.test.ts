@@ -4,7 +4,7 @@ import { loadPlan } from '../../store/thunks/plan';
 import { loadProgressDetails } from '../../store/thunks/progress';
 
 const HISTORY_TABLE_SCAN =
-  /^SCAN (attempts|attempt_turns|quiz_answers|challenge_days|journal_entries|journal_techniques|xp_events|daily_xp)\b/;
+  /^SCAN (attempts|attempt_turns|quiz_answers|challenge_days|journal_entries|xp_events|daily_xp)\b/;
 /** Reads the newest entries in index order and stops at a LIMIT. */
 const LATEST_ENTRIES_SCAN = /INDEX journal_entries_by_date$/;
 

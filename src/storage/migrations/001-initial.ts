@@ -117,7 +117,6 @@ CREATE TABLE journal_entries (
   CHECK (wentWell <> '' OR improve <> '')
 ) STRICT;
 CREATE INDEX journal_entries_by_date ON journal_entries (date, createdAt, id);
-CREATE INDEX journal_entries_by_setting ON journal_entries (setting, comfort);
 CREATE INDEX journal_entries_by_creation ON journal_entries (createdAt);
 
 -- Drafts hold invalid input too, so their text has no length constraint.
@@ -173,23 +172,5 @@ END;
 CREATE TRIGGER xp_events_after_delete AFTER DELETE ON xp_events BEGIN
   UPDATE daily_xp SET amount = amount - old.amount WHERE localDate = old.localDate;
   DELETE FROM daily_xp WHERE localDate = old.localDate AND amount = 0;
-END;
-
--- Derived from journal_entries.techniqueLessonIds by triggers, so that counts read no entry text.
-CREATE TABLE journal_techniques (
-  entryId TEXT NOT NULL REFERENCES journal_entries (id) ON DELETE CASCADE,
-  lessonId TEXT NOT NULL,
-  PRIMARY KEY (entryId, lessonId)
-) STRICT;
-CREATE INDEX journal_techniques_by_lesson ON journal_techniques (lessonId);
-
-CREATE TRIGGER journal_entries_after_insert AFTER INSERT ON journal_entries BEGIN
-  INSERT INTO journal_techniques
-    SELECT DISTINCT new.id, value FROM json_each(new.techniqueLessonIds);
-END;
-CREATE TRIGGER journal_entries_after_update AFTER UPDATE ON journal_entries BEGIN
-  DELETE FROM journal_techniques WHERE entryId = new.id;
-  INSERT INTO journal_techniques
-    SELECT DISTINCT new.id, value FROM json_each(new.techniqueLessonIds);
 END;
 `;

@@ -61,8 +61,7 @@ export function buildDoneChallengeQuery(firstDate: LocalDate): ListQuery<DoneCha
 export function buildEntryTechniqueQuery(firstDate: LocalDate): ListQuery<EntryTechnique> {
   return {
     columns: ['date', 'lessonId'],
-    // CROSS JOIN fixes the join order, so that the date index bounds the search.
-    sql: `SELECT date, lessonId FROM journal_entries CROSS JOIN journal_techniques ON entryId = id
+    sql: `SELECT date, value AS lessonId FROM journal_entries, json_each(techniqueLessonIds)
       WHERE date >= ?`,
     parameters: [firstDate],
   };

@@ -65,8 +65,9 @@ export function buildSettingComfortQuery(entryLimit: number): ListQuery<SettingC
 function buildTechniqueUseQuery(entryLimit: number): ListQuery<TechniqueUse> {
   return {
     columns: ['lessonId', 'useCount'],
-    sql: `SELECT lessonId, count(*) AS useCount FROM journal_techniques
-      WHERE entryId IN (SELECT id ${LATEST_ENTRIES_CLAUSE}) GROUP BY lessonId`,
+    sql: `SELECT value AS lessonId, count(*) AS useCount
+      FROM (SELECT techniqueLessonIds ${LATEST_ENTRIES_CLAUSE}), json_each(techniqueLessonIds)
+      GROUP BY lessonId`,
     parameters: [entryLimit],
   };
 }
