@@ -32,6 +32,12 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
   return parseDate(date).plus({ days: dayCount }).toISODate();
 }
 
+/** A sort comparator that puts the earlier date first. */
+export function compareDates(first: LocalDate, second: LocalDate): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return parseDate(endDate).diff(parseDate(startDate), 'days').days;

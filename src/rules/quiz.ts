@@ -1,4 +1,5 @@
 import type { QuizQuestion } from '../content/types';
+import { compareDates } from '../lib/dates';
 import { shuffleItems, type RandomSource } from '../lib/random';
 import type { ReviewCard } from '../types/records';
 import type { LocalDate } from '../types/time';
@@ -49,7 +50,7 @@ function compareCards(first: ReviewCard | undefined, second: ReviewCard | undefi
   if (!first || !second) return 0;
   return (
     Number(first.wasLastCorrect) - Number(second.wasLastCorrect) ||
-    Date.parse(first.lastReviewDate) - Date.parse(second.lastReviewDate)
+    compareDates(first.lastReviewDate, second.lastReviewDate)
   );
 }
 
