@@ -1,5 +1,4 @@
-import { useEffect, useState } from 'react';
-
+import { useHasDelayElapsed } from '../../lib/useHasDelayElapsed';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Column } from './Flex';
@@ -32,14 +31,8 @@ export function ConfirmationSheet({
   onConfirm,
   onCancel,
 }: ConfirmationSheetProps) {
-  const [confirmableTitle, setConfirmableTitle] = useState<string>();
-  const isConfirmDisabled = isBusy || (isConfirmDelayed && confirmableTitle !== title);
-
-  useEffect(() => {
-    if (!isConfirmDelayed) return;
-    const timer = setTimeout(() => setConfirmableTitle(title), CONFIRM_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isConfirmDelayed, title]);
+  const hasDelayElapsed = useHasDelayElapsed(CONFIRM_DELAY_MS, title);
+  const isConfirmDisabled = isBusy || (isConfirmDelayed && !hasDelayElapsed);
 
   function handleClose() {
     if (!isBusy) onCancel();

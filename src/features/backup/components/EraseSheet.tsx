@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { ConfirmationSheet, useAnnouncement, useSubmit } from '../../../components/ui';
-import { useHasDelayElapsed } from '../../../lib/useHasDelayElapsed';
 
 const STEPS = {
   first: {
