@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { listChallenges } from '../src/content/challenges';
 import { listQuizQuestions } from '../src/content/quiz';
+import { buildReviewCard } from './reviewCards';
 
 /** Noon on the day before the test device's default date. */
 const YESTERDAY_NOON = '2027-01-07T12:00:00.000Z';
@@ -68,17 +69,7 @@ export function buildQuizHistory({
 export function buildDueCards(cardCount) {
   return listQuizQuestions()
     .slice(0, cardCount)
-    .map(({ id, lessonId }) => ({
-      questionId: id,
-      lessonId,
-      dueDate: '2027-01-08',
-      lastReviewDate: '2027-01-01',
-      wasLastCorrect: true,
-      stability: 3,
-      difficulty: 5,
-      reviewCount: 1,
-      lapseCount: 0,
-    }));
+    .map((question) => buildReviewCard(question, { dueDate: '2027-01-08' }));
 }
 
 export function buildDoneChallenge({ date = '2027-01-07', ...fields } = {}) {

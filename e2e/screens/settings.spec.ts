@@ -1,4 +1,4 @@
-import { editExport } from '../../test/backupActions';
+import { editExport } from '../../test/actions/backupActions';
 import {
   getButton,
   getVisibleText,

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../test/fakes/testDevice';
 import { buildProfile } from '../../../test/records';
-import { renderSettings } from '../../../test/renderSettings';
+import { renderSettings } from '../../../test/actions/renderSettings';
 
 function ThrowingInput() {
   throw new Error('Simulated render failure');

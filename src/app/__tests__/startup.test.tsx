@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseFile, confirmErase, confirmReplacement } from '../../../test/backupActions';
+import { chooseFile, confirmErase, confirmReplacement } from '../../../test/actions/backupActions';
 import { createDiskDatabase } from '../../../test/databaseFiles';
 import { renderApp } from '../../../test/renderApp';
 

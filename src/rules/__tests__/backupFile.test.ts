@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { editExport, EXPORT_V1_TEXT } from '../../../test/backupActions';
+import { editExport, EXPORT_V1_TEXT } from '../../../test/actions/backupActions';
 import { LEARNER_V1 } from '../../../test/fixtures/learnerV1';
 import { parseBackup } from '../backup/parseBackup';
 import { REFUSALS } from '../backup/refusals';

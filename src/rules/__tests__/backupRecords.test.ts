@@ -1,4 +1,4 @@
-import { editExport } from '../../../test/backupActions';
+import { editExport } from '../../../test/actions/backupActions';
 import { LEARNER_V1 } from '../../../test/fixtures/learnerV1';
 import { parseBackup } from '../backup/parseBackup';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { generateSampleLearner } from '../../../dev/samples/generateSampleLearner';
-import { editExport } from '../../../test/backupActions';
+import { editExport } from '../../../test/actions/backupActions';
 import { createTestStore } from '../../../test/createTestStore';
 import { createTestDevice } from '../../../test/fakes/testDevice';
 import { LEARNER_V1 } from '../../../test/fixtures/learnerV1';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { chooseFile, editExport, EXPORT_V1_TEXT } from '../../../../test/backupActions';
-import { renderSettings } from '../../../../test/renderSettings';
+import { chooseFile, editExport, EXPORT_V1_TEXT } from '../../../../test/actions/backupActions';
+import { renderSettings } from '../../../../test/actions/renderSettings';
 
 const COMFORT_NINE_FILE = {
   text: editExport(({ data }) => Object.assign(data.journalEntries[1], { comfort: 9 })),

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { confirmErase } from '../../../../test/backupActions';
+import { confirmErase } from '../../../../test/actions/backupActions';
 import { LEARNER_V1 } from '../../../../test/fixtures/learnerV1';
-import { renderSettings } from '../../../../test/renderSettings';
+import { renderSettings } from '../../../../test/actions/renderSettings';
 
 async function renderEraseSheet() {
   const app = await renderSettings({ data: LEARNER_V1 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { EXPORT_V1_TEXT } from '../../../../test/backupActions';
+import { EXPORT_V1_TEXT } from '../../../../test/actions/backupActions';
 import { createTestDevice } from '../../../../test/fakes/testDevice';
 import { LEARNER_V1 } from '../../../../test/fixtures/learnerV1';
-import { renderSettings } from '../../../../test/renderSettings';
+import { renderSettings } from '../../../../test/actions/renderSettings';
 
 const EXPORT_BUTTON = /Export my data/;
 

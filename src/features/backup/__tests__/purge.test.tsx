@@ -1,10 +1,14 @@
-import { chooseFile, confirmErase, confirmReplacement } from '../../../../test/backupActions';
+import {
+  chooseFile,
+  confirmErase,
+  confirmReplacement,
+} from '../../../../test/actions/backupActions';
 import { createTestStore } from '../../../../test/createTestStore';
 import { createDiskDatabase } from '../../../../test/databaseFiles';
 import { LEARNER_V1 } from '../../../../test/fixtures/learnerV1';
 import { buildJournalEntry } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
-import { renderSettings } from '../../../../test/renderSettings';
+import { renderSettings } from '../../../../test/actions/renderSettings';
 import { deleteLearnerData, replaceLearnerData } from '../../../storage/learnerData';
 
 /** In lower case, so that it also matches the derived search text. */

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { chooseFile, confirmReplacement, editExport } from '../../../../test/backupActions';
+import { chooseFile, confirmReplacement, editExport } from '../../../../test/actions/backupActions';
 import { buildJournalEntry, buildProfile } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
-import { renderSettings } from '../../../../test/renderSettings';
+import { renderSettings } from '../../../../test/actions/renderSettings';
 
 const RESTORED_GREETING = 'Good morning, Zoë 🙂';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDoneChallenge } from '../../../../test/activityRecords';
-import { pressTwice } from '../../../../test/pressTwice';
+import { pressTwice } from '../../../../test/actions/pressTwice';
 import { buildLessonProgress, buildProfile } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
 import { getLesson, listLessons } from '../../../content/lessons';

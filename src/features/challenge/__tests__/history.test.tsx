@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildDoneChallenge } from '../../../../test/activityRecords';
-import { scrollToRow } from '../../../../test/scrollToRow';
+import { scrollToRow } from '../../../../test/actions/scrollToRow';
 import { addDays } from '../../../lib/dates';
 import { getStoredChallenge, openChallenge } from './challengeHelpers';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../test/fakes/testDevice';
-import { buildChartTouch, touchChart } from '../../../../test/touchChart';
+import { buildChartTouch, touchChart } from '../../../../test/actions/touchChart';
 import { DeviceContext } from '../../../device/deviceContext';
 import { ChartFrame } from '../components/ChartFrame';
 import { listSegments } from '../lib/geometry';

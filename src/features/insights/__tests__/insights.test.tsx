@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createTestDevice } from '../../../../test/fakes/testDevice';
 import { buildJournalEntry, buildLessonProgress } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
-import { touchChart } from '../../../../test/touchChart';
+import { touchChart } from '../../../../test/actions/touchChart';
 import { getLesson, listLessons } from '../../../content/lessons';
 import { suggestLesson } from '../../../rules/insights';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressTwice } from '../../../../test/pressTwice';
+import { pressTwice } from '../../../../test/actions/pressTwice';
 import { renderApp } from '../../../../test/renderApp';
 import {
   fillRequiredFields,

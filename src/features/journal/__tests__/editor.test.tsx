@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressTwice } from '../../../../test/pressTwice';
+import { pressTwice } from '../../../../test/actions/pressTwice';
 import { buildLessonProgress, buildXpEvent } from '../../../../test/records';
 import { getLesson, listTrackLessons } from '../../../content/lessons';
 import { getTrack } from '../../../content/tracks';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildJournalEntry } from '../../../../test/records';
-import { scrollToRow } from '../../../../test/scrollToRow';
+import { scrollToRow } from '../../../../test/actions/scrollToRow';
 import { addDays } from '../../../lib/dates';
 import { PAGE_SIZE } from '../../../store/usePagedQuery';
 import { addEntry, EMPTY_MESSAGE, openJournal, searchEntries } from './journalHelpers';

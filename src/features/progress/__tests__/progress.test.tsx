@@ -4,7 +4,7 @@ import { buildFinishedAttempt } from '../../../../test/activityRecords';
 import { createTestDevice } from '../../../../test/fakes/testDevice';
 import { buildLessonProgress, buildXpEvent } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
-import { touchChart } from '../../../../test/touchChart';
+import { touchChart } from '../../../../test/actions/touchChart';
 import { findBadge, listBadges } from '../../../content/badges';
 import { listScenarioSummaries } from '../../../content/scenarios';
 

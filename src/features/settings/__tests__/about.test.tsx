@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import appConfig from '../../../../app.config';
-import { renderSettings } from '../../../../test/renderSettings';
+import { renderSettings } from '../../../../test/actions/renderSettings';
 import { listSources } from '../../../content/sources';
 
 async function renderAbout() {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderSettings } from '../../../../test/renderSettings';
+import { renderSettings } from '../../../../test/actions/renderSettings';
 
 async function saveName(app, name) {
   await app.pressButton(/Name/);

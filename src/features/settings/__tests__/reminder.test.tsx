@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildProfile } from '../../../../test/records';
 import { renderApp } from '../../../../test/renderApp';
-import { renderSettings } from '../../../../test/renderSettings';
+import { renderSettings } from '../../../../test/actions/renderSettings';
 
 const WITH_REMINDER = {
   data: { profile: buildProfile({ reminderEnabled: true, reminderTime: '22:00' }) },

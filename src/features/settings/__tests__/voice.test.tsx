@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../test/fakes/testDevice';
-import { renderSettings } from '../../../../test/renderSettings';
+import { renderSettings } from '../../../../test/actions/renderSettings';
 
 const AVAILABLE_TEXT = 'Voice practice is available';
 

@@ -1,4 +1,4 @@
-import { renderApp } from './renderApp';
+import { renderApp } from '../renderApp';
 
 /** Renders the app and opens Settings. Takes the options of `renderApp`. */
 export async function renderSettings(options = {}) {
