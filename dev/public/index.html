@@ -17,6 +17,15 @@
       #root {
         display: flex;
       }
+      /*
+       * A phone keeps a covered screen laid out. The browser's navigator collapses it to zero size,
+       * which makes its list lose the scroll position.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
       /* On a desktop, frame the app at phone size. The transform keeps modals inside the frame. */
       @media (min-width: 700px) and (pointer: fine) {
         html {

@@ -36,14 +36,6 @@ async function reloadJournal(page) {
   await openTab(page, 'Journal');
 }
 
-/** A phone keeps a covered screen laid out. The browser's navigator collapses it to zero size. */
-function keepCoveredScreensLaidOut(page) {
-  const selector = '[aria-hidden="true"][style*="display: none"]';
-  return page.addStyleTag({
-    content: `${selector} { display: flex !important; visibility: hidden; }`,
-  });
-}
-
 /** On a phone a tap leaves the focus in the text input, whereas a browser's click moves it. */
 function tapWithoutBlur(locator) {
   return locator.dispatchEvent('click');
@@ -97,7 +89,6 @@ test('special characters are found and come back exactly after a restart', async
 
 test('saving an old entry keeps the scroll position in a long list', async ({ page }) => {
   await openApp(page, { query: '?sample=regular' });
-  await keepCoveredScreensLaidOut(page);
   await openTab(page, 'Journal');
   const oldEntry = getReflection(page, /^\d December 2026/).first();
   await expect(async () => {
