@@ -6,6 +6,13 @@ import { parseBackup } from '../../src/rules/backup/parseBackup';
 
 const TODAY = '2027-01-08';
 
+test('the decade sample has 20,000 XP events, 5,000 entries and 3,000 attempts', () => {
+  const { xpEvents, journalEntries, attempts } = generateSampleLearner('decade', TODAY);
+  expect(xpEvents.length).toBeGreaterThanOrEqual(20_000);
+  expect(journalEntries.length).toBeGreaterThanOrEqual(5000);
+  expect(attempts.length).toBeGreaterThanOrEqual(3000);
+});
+
 test("the graduate's quiz answers cover every track", () => {
   const { quizAnswers } = generateSampleLearner('graduate', TODAY);
   const trackIds = new Set(quizAnswers.map(({ lessonId }) => getLesson(lessonId).trackId));
