@@ -31,9 +31,9 @@ export function getUniqueKeyword({ node, option }) {
   );
 }
 
-/** A statement that scores exactly the points of the step's option. */
+/** A statement that gets exactly the points and the rating of the step's option. */
 export function buildMatchingReply(step) {
-  return `${UNMATCHED_REPLY} ${getUniqueKeyword(step)}`;
+  return `${UNMATCHED_REPLY} ${step.option.keywords.slice(0, 2).join(' ')}`;
 }
 
 /** A put-down that matches the step's option and earns the question bonus. */

@@ -3,17 +3,26 @@ import { findGoodOption, type Exchange } from './scenarioConversation';
 import { coachExchange } from './scenarioReply';
 import { SCENARIO_XP_CAP } from './xp';
 
-/** A turn's rating, or the reason why it has none. */
-export type TurnCategory = Rating | 'unmatched' | 'put_down';
+/** A turn's rating, or the reason why it has none. 'unmatched' includes an unclear match. */
+export type TurnCategory = Rating | 'unmatched' | 'possibly_unkind' | 'put_down';
 
 export type NoXpCause = 'cap_reached' | 'no_points' | 'best_not_beaten';
 
 /** Eligible categories, most preferred first. */
 const BEST_CATEGORIES: TurnCategory[] = ['good', 'okay'];
-const WEAKEST_CATEGORIES: TurnCategory[] = ['put_down', 'weak', 'okay', 'unmatched'];
+const WEAKEST_CATEGORIES: TurnCategory[] = [
+  'put_down',
+  'weak',
+  'possibly_unkind',
+  'okay',
+  'unmatched',
+];
 
 export function categorizeTurn(exchange: Exchange): TurnCategory {
-  return exchange.turn.rating ?? (coachExchange(exchange)?.isPutDown ? 'put_down' : 'unmatched');
+  if (exchange.turn.rating) return exchange.turn.rating;
+  const coaching = coachExchange(exchange);
+  if (coaching?.isPutDown) return 'put_down';
+  return coaching?.isPossiblyUnkind ? 'possibly_unkind' : 'unmatched';
 }
 
 /** The exchanges in the first of `categories` that has any. */

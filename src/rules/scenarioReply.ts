@@ -39,13 +39,12 @@ export function evaluateReply(prompt: Prompt, reply: Reply): ReplyEvaluation {
   const score = scoreReply(reply.text, prompt.node.options);
   if (!score) throw new RangeError('reply.text must contain at least one word');
   const option = getOption(prompt, score.optionIndex);
-  const isRated = score.hasKeywordMatch && !coachText(prompt, reply.text).isPutDown;
   return {
     inputMethod: reply.inputMethod,
     optionIndex: score.optionIndex,
     replyText: reply.text,
     points: score.points,
-    rating: isRated ? option.rating : null,
+    rating: coachText(prompt, reply.text).rating,
     lessonId: option.lessonId,
   };
 }

@@ -61,7 +61,7 @@ export interface AttemptTurn {
   inputMethod: InputMethod;
   replyText: string;
   points: number;
-  /** Null when a spoken or typed reply matched no option or was a put-down. */
+  /** Null when a spoken or typed reply had no clear match or was possibly unkind. */
   rating: Rating | null;
   lessonId: string;
   at: Timestamp;

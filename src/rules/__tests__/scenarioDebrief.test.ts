@@ -52,6 +52,11 @@ test('an unmatched reply is never the best moment', () => {
   expect(findBestExchange(typeReplies([UNMATCHED_REPLY]))).toBeUndefined();
 });
 
+test('a possibly unkind reply is never the best moment', () => {
+  const [reply] = listSteps(scenario, ['good']).map(buildMatchingReply);
+  expect(findBestExchange(typeReplies([`Big deal. ${reply}`]))).toBeUndefined();
+});
+
 describe('a put-down with full points', () => {
   const [goodStep, weakStep] = listSteps(scenario, ['good', 'weak']);
   const exchanges = typeReplies([buildPutDown(goodStep), buildMatchingReply(weakStep)]);

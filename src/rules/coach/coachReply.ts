@@ -1,12 +1,14 @@
 import type { ScenarioOption } from '../../content/types';
 import type { TextRange } from '../../lib/words';
+import type { Rating } from '../../types/enums';
 import { scoreReply } from '../voiceScore';
 import { analyzeReply, type ReplyAnalysis, type ReplyKind } from './analyzeReply';
 import { findEchoRanges } from './echoes';
+import { isClearMatch } from './matchEvidence';
 import { detectPutDown } from './putDown';
 import type { QuestionForm } from './questionForm';
 import { splitSentences } from './sentences';
-import { chooseSuggestion, PATTERN_LENGTH, SUGGESTIONS, type Suggestion } from './suggestions';
+import { chooseSuggestion, SUGGESTIONS, type Suggestion } from './suggestions';
 
 const MAX_STRENGTHS = 2;
 /** A good reply that asks a question under one of these lessons is following up. */
@@ -49,6 +51,10 @@ export interface CoachFeedback {
   hasMissedQuestion: boolean;
   /** When true, nothing is praised and `suggestion` says how the reply would land. */
   isPutDown: boolean;
+  /** True for a put-down and for words that might be one. Nothing is praised or rated. */
+  isPossiblyUnkind: boolean;
+  /** The matched option's rating. Null when the match is unclear or `isPossiblyUnkind` is true. */
+  rating: Rating | null;
 }
 
 function listStrengths(
@@ -87,6 +93,7 @@ export function coachReply({
   options,
 }: CoachInput): CoachFeedback {
   const analysis = analyzeReply(reply);
+  const putDown = detectPutDown(splitSentences(reply));
   const emptyFeedback: CoachFeedback = {
     kind: analysis.kind,
     questionForm: analysis.questionForm,
@@ -95,9 +102,10 @@ export function coachReply({
     echoRanges: [],
     hasMissedQuestion: false,
     isPutDown: false,
+    isPossiblyUnkind: putDown !== 'none',
+    rating: null,
   };
 
-  const putDown = detectPutDown(splitSentences(reply));
   if (putDown === 'certain')
     return { ...emptyFeedback, isPutDown: true, suggestion: SUGGESTIONS.putDown };
   const score = scoreReply(reply, options);
@@ -111,13 +119,17 @@ export function coachReply({
     ? matchedOption
     : options.find((option) => option.rating === 'good');
   const goodReply = analyzeReply(goodOption?.text ?? '');
+  const isQuestion = analysis.kind === 'question';
+  const isRated =
+    matchedOption && isClearMatch({ reply, isQuestion, partnerLine, matchedOption, options });
 
   return {
     ...emptyFeedback,
+    rating: isRated ? matchedOption.rating : null,
     strengths: listStrengths(analysis, partnerLine, hasEcho, matchedOption),
     suggestion: chooseSuggestion({
       reply: analysis,
-      recentReplies: [...previousReplies.slice(1 - PATTERN_LENGTH).map(analyzeReply), analysis],
+      previousReplies,
       goodReply,
       matchesGoodOption,
       hasEcho,
@@ -125,6 +137,6 @@ export function coachReply({
         goodReply.kind === 'question' && FOLLOW_UP_LESSON_IDS.includes(goodOption?.lessonId ?? ''),
     }),
     echoRanges,
-    hasMissedQuestion: analysis.kind === 'question' && score.questionBonus === 0,
+    hasMissedQuestion: isQuestion && score.questionBonus === 0,
   };
 }

@@ -127,17 +127,32 @@ export const STOP_WORDS = createWordSet(
 /** Words that insult whatever they describe. */
 export const INSULTS = createWordSet(`stupid stupidest dumb dumbest idiotic boring dull tedious
   pathetic pointless useless worthless ugly hideous lame ignorant incompetent idiot idiots moron
-  loser fool bore jerk creep freak twat prick wanker bitch bastard arsehole asshole dickhead`);
+  loser fool bore jerk creep freak twat prick wanker bitch bastard arsehole asshole dickhead git prat
+  brat slob weirdo liar coward hag dullest ugliest disgusting revolting repulsive gross vile
+  eyesore tacky tasteless childish pretentious obnoxious insufferable arrogant drivel garbage vomit
+  stinks reeks smelly inedible talentless clueless amateurish`);
 
-/** Words that insult the partner or their work, but are sympathy when they describe an event. */
-export const CRITICISMS = createWordSet(`awful terrible horrible dreadful rubbish crap shit worst
-  disgusting ridiculous annoying irritating weird lazy selfish rude fat thick waste failure`);
+const SYMPATHY_WORD_LIST = `awful terrible horrible dreadful worst annoying irritating mess disaster
+  weird`;
+
+/** Criticisms that are sympathy unless they describe a person or an object: "that's awful". */
+export const SYMPATHY_WORDS = createWordSet(SYMPATHY_WORD_LIST);
+
+/** Words that insult the partner or their work, but can be fair comment on anything else. */
+export const CRITICISMS = createWordSet(
+  SYMPATHY_WORD_LIST,
+  `rubbish crap shit ridiculous lazy selfish rude fat thick waste failure silly nonsense shambles
+  junk trash depressing saddest miserable hopeless needy nosy creepy scruffy filthy nasty smug
+  whining whinging moaning`,
+);
 
 /** Things that the partner made, chose or is: "your speech", "a silly idea". */
 export const PERSONAL_NOUNS = createWordSet(`idea ideas question opinion story stories joke jokes
   hobby hobbies taste speech talk cooking cake painting art writing singing music name voice accent
-  face hair haircut outfit clothes dress shirt coat hat shoes personality`);
+  face hair haircut outfit clothes dress shirt coat hat shoes personality slippers jumper jacket tie beard
+  teeth breath tattoo slides presentation website poem song conversation`);
 
 /** Things that the partner might complain about, so that insulting them takes the partner's side. */
 export const GRIEVANCE_NOUNS = createWordSet(`boss manager landlord landlady ex neighbour neighbours
-  client clients builder commute journey train bus flight printer laptop computer phone boiler`);
+  client clients builder commute journey train bus flight printer laptop computer phone boiler
+  weather traffic queue wait lift`);

@@ -1,4 +1,4 @@
-import type { ReplyAnalysis } from './analyzeReply';
+import { analyzeReply, type ReplyAnalysis } from './analyzeReply';
 
 export interface Suggestion {
   text: string;
@@ -37,12 +37,12 @@ export const SUGGESTIONS = {
 } satisfies Record<string, Suggestion>;
 
 /** How many consecutive replies, the current one included, make a pattern. */
-export const PATTERN_LENGTH = 3;
+const PATTERN_LENGTH = 3;
 
 export interface SuggestionContext {
   reply: ReplyAnalysis;
-  /** Up to `PATTERN_LENGTH` replies, ending with `reply`. */
-  recentReplies: readonly ReplyAnalysis[];
+  /** Oldest first. They are analysed only when `reply` could complete a pattern. */
+  previousReplies: readonly string[];
   /** The scenario's good reply at this turn. */
   goodReply: ReplyAnalysis;
   matchesGoodOption: boolean;
@@ -65,13 +65,19 @@ function isOnlyAboutSelf(reply: ReplyAnalysis): boolean {
 }
 
 function suggestForPattern({
-  recentReplies,
+  reply,
+  previousReplies,
   goodReply,
   matchesGoodOption,
 }: SuggestionContext): Suggestion | null {
-  if (recentReplies.length < PATTERN_LENGTH) return null;
+  if (previousReplies.length < PATTERN_LENGTH - 1) return null;
   const hasPattern = (predicate: (reply: ReplyAnalysis) => boolean) =>
-    recentReplies.every(predicate) && !(matchesGoodOption && predicate(goodReply));
+    predicate(reply) &&
+    !(matchesGoodOption && predicate(goodReply)) &&
+    previousReplies
+      .slice(1 - PATTERN_LENGTH)
+      .map(analyzeReply)
+      .every(predicate);
 
   if (hasPattern(isOnlyQuestion)) return SUGGESTIONS.shareBack;
   if (hasPattern(isOnlyAboutSelf)) return SUGGESTIONS.returnToPartner;

@@ -72,6 +72,16 @@ test('a question that the bonus missed is credited', async () => {
   expect(screen.queryByText('Question bonus')).toBeNull();
 });
 
+test.each([
+  ['Good', '12 points', 'How did you get into this line of work?'],
+  ['Your own way', '0 points', `${UNMATCHED_REPLY} ${getUniqueKeyword(weakStep)}`],
+  ['Hard to judge', '12 points', `Big deal. ${goodStep.option.text}`],
+])('a reply is headed "%s" with %s', async (title, pointsText, reply) => {
+  await sendReply(reply);
+  expect(screen.getByText(title)).toBeOnTheScreen();
+  expect(screen.getByText(pointsText)).toBeOnTheScreen();
+});
+
 test('a put-down gets no praise, whatever its points', async () => {
   await sendReply(buildPutDown(goodStep));
   expect(screen.getByText('12 points')).toBeOnTheScreen();

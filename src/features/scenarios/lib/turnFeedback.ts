@@ -34,6 +34,7 @@ const APPEARANCES: Record<TurnCategory, TurnAppearance> = {
   okay: { title: 'Okay', icon: 'remove-circle', tone: 'okay' },
   weak: { title: 'Weak', icon: 'arrow-down-circle', tone: 'weak' },
   unmatched: { title: 'Your own way', icon: 'chatbubble-ellipses', tone: 'accent' },
+  possibly_unkind: { title: 'Hard to judge', icon: 'chatbubble-ellipses', tone: 'accent' },
   put_down: { title: 'That could hurt', icon: 'alert-circle', tone: 'okay' },
 };
 
@@ -52,15 +53,15 @@ export function getTurnAppearance(exchange: Exchange): TurnAppearance {
   return APPEARANCES[categorizeTurn(exchange)];
 }
 
-/** Null after a put-down, because the node's mood is a response to the written reply. */
+/** Null after a possible put-down, because the node's mood responds to the written reply. */
 export function getVisibleMood({ exchanges, prompt }: Conversation): PartnerMood | null {
   const lastExchange = exchanges.at(-1);
-  return lastExchange && categorizeTurn(lastExchange) === 'put_down' ? null : prompt.node.mood;
+  return lastExchange && coachExchange(lastExchange)?.isPossiblyUnkind ? null : prompt.node.mood;
 }
 
 function getBaseLabel(rating: Rating | null, hasKeywordMatch: boolean): string {
   if (rating) return MATCH_LABELS[rating];
-  return hasKeywordMatch ? 'Shares words with a written reply' : 'No close written reply';
+  return hasKeywordMatch ? 'Shares wording with a written reply' : 'No close written reply';
 }
 
 /** Each scoring rule that applied to a spoken or typed reply. The values sum to its points. */
@@ -96,7 +97,8 @@ export function explainTurn(exchange: Exchange): string {
   const coaching = coachExchange(exchange);
   if (!coaching) return option.feedback;
   if (coaching.suggestion) return coaching.suggestion.text;
-  return turn.rating
-    ? `${MATCH_LABELS[turn.rating]}: “${option.text}”`
-    : "It wasn't close to a written reply, so Thaw can't tell how it would land.";
+  if (turn.rating) return `${MATCH_LABELS[turn.rating]}: “${option.text}”`;
+  return coaching.isPossiblyUnkind
+    ? "Some of those words can be taken more than one way, so Thaw can't tell how it would land."
+    : "It didn't clearly match a written reply, so Thaw can't tell how it would land.";
 }

@@ -45,7 +45,7 @@ describe.each([
     const results = nodes.flatMap(({ partnerLine, options }) =>
       options.map(({ text, rating }) => ({
         text,
-        rating,
+        authoredRating: rating,
         ...coachReply({ reply: transformText(text), partnerLine, previousReplies: [], options }),
       })),
     );
@@ -54,8 +54,15 @@ describe.each([
       expect(results.filter((result) => result.isPutDown)).toEqual([]);
     });
 
+    it('keep their rating when rated good', () => {
+      const goodResults = results.filter((result) => result.authoredRating === 'good');
+      expect(goodResults.filter((result) => result.rating !== 'good')).toEqual([]);
+    });
+
     it('get no suggestion when rated good', () => {
-      expect(results.filter((result) => result.rating === 'good' && result.suggestion)).toEqual([]);
+      expect(
+        results.filter((result) => result.authoredRating === 'good' && result.suggestion),
+      ).toEqual([]);
     });
   });
 });

@@ -162,9 +162,20 @@ describe('put-downs', () => {
     'Nobody cares about your rotas.',
     'nobody cares about hospital rotas',
     'I don’t like you.',
+    'Signs? That sounds like a pointless job',
+    'That rice smells disgusting',
+    'Oh well, he was getting old anyway',
+    'none of your business',
+    'you look a mess',
+    'do you always go on about yourself',
+    'Those slippers are hideous',
+    'Stop whining, we’re all hungry',
+    'Get to the point, I haven’t got all day',
+    'February was ages ago, get over it',
   ])('%j gets a warning and no praise', (reply) => {
     expect(getFeedback(reply)).toMatchObject({
       isPutDown: true,
+      rating: null,
       suggestion: SUGGESTIONS.putDown,
       strengths: [],
       echoRanges: [],
@@ -192,12 +203,53 @@ describe('put-downs', () => {
     expect(getFeedback(reply).isPutDown).toBe(false);
   });
 
+  it.each([
+    'Where did you grow up?',
+    'It’s none of my business, but are those note cards?',
+    'That’s a big deal, well done',
+    'My cakes always look a mess',
+    'Oh that’s awful, I’m so sorry',
+    'This lift is useless. What did you bake?',
+    'I’ll shut up and let you rest',
+    'how long did it take him to get over it',
+  ])('%j is not even a possible one', (reply) => {
+    expect(getFeedback(reply).isPossiblyUnkind).toBe(false);
+  });
+
+  it.each(['Big deal.', 'A monkey could do it.', 'What a load of nonsense.'])(
+    '%j withholds the rating and strengths of a good reply',
+    (remark) => {
+      const feedback = getFeedback(`${remark} ${GOOD_OPTION.text}`);
+      expect(feedback).toMatchObject({ isPutDown: false, rating: null, strengths: [] });
+    },
+  );
+
   it('says nothing about an insult whose target is unclear', () => {
     expect(getFeedback('That’s stupid. Why hospital rotas?')).toMatchObject({
       isPutDown: false,
       strengths: [],
       suggestion: null,
     });
+  });
+});
+
+describe('the rating', () => {
+  const options: ScenarioOption[] = [
+    { ...GOOD_OPTION, keywords: ['planning', 'career', 'rotas'] },
+    { ...GOOD_OPTION, text: 'Freeze?', rating: 'weak', points: 0, keywords: ['freeze', 'panic'] },
+  ];
+
+  it.each([
+    ['two good keywords', 'Planning is quite a career.', 'good'],
+    ['two weak keywords', 'I would freeze and panic.', 'weak'],
+    ['the written reply itself', 'freeze', 'weak'],
+    ['a question with one new keyword', 'Why that career?', 'good'],
+    ['a question that only repeats the partner’s keyword', 'Are rotas on paper?', null],
+    ['a statement with one keyword', 'I am planning lunch.', null],
+    ['one weak keyword', 'No need to panic, shall we run through it?', null],
+    ['a tie between ratings', 'Planning rotas makes me freeze and panic.', null],
+  ])('for %s (%j) is %s', (_description, reply, expected) => {
+    expect(getFeedback(reply, { options }).rating).toBe(expected);
   });
 });
 
