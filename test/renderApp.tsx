@@ -54,7 +54,7 @@ export async function renderApp({
     advanceTime,
     pressRole,
     pressButton: (name) => pressRole('button', name),
-    openTab: (name) => pressRole('tab', name),
+    openTab: (name) => pressRole('button', name),
     /** Replaces the text of the input labelled `label`. */
     async fillInput(label, text) {
       await user.paste(await screen.findByLabelText(label), text);

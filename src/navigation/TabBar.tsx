@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, Row, Text, Touchable } from '../components/ui';
 import { createStyleHook, fontFamily, layoutStyles, spacing } from '../theme';
@@ -16,6 +16,9 @@ const TABS: Record<keyof TabRoutes, { label: string; icon: IconName; selectedIco
 
 /** The largest text scale at which five labels fit a 320-point screen. */
 const MAX_LABEL_SCALE = 1.2;
+
+/** React Native maps the tab role to no VoiceOver trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -36,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => selectTab(route, isSelected)}

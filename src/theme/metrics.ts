@@ -15,7 +15,7 @@ const MAX_CONTENT_WIDTH = 600;
 export const layoutStyles = StyleSheet.create({
   centredColumn: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   /** Takes the remaining space, whatever the content's size. */
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   /** Starts at the content's size and takes a share of any spare space. */
   grow: { flexGrow: 1 },
   /** Lets text in a row wrap instead of overflowing. */

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ComponentRef, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { cornerRadius, createStyleHook, spacing, textStyles, usePalette } from '../../theme';
@@ -6,12 +6,15 @@ import { FieldError } from './FieldError';
 import { Column } from './Flex';
 import { Text } from './Text';
 
+export type TextInputHandle = ComponentRef<typeof TextInput>;
+
 /** `maxLength` is omitted because it truncates pasted text silently; pass `error` instead. */
 export interface LabelledInputProps extends Omit<TextInputProps, 'maxLength'> {
   label: string;
   /** Keeps `label` as the accessible name without drawing it. */
   isLabelHidden?: boolean;
   error?: string;
+  ref?: Ref<TextInputHandle>;
 }
 
 export function LabelledInput({

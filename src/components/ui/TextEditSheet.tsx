@@ -1,10 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { durationMs } from '../../theme';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Column } from './Flex';
-import { LabelledInput, type LabelledInputProps } from './LabelledInput';
+import { LabelledInput, type LabelledInputProps, type TextInputHandle } from './LabelledInput';
 import { Notice } from './Notice';
 import { Text } from './Text';
 import { useSubmit } from './useSubmit';
@@ -40,6 +41,13 @@ export function TextEditSheet({
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const isChanged = text.trim() !== initialText.trim();
   const error = validateText(text);
+  const inputRef = useRef<TextInputHandle>(null);
+
+  // `autoFocus` opens no keyboard on Android, where a modal's window gains focus after it mounts.
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), durationMs.slow);
+    return () => clearTimeout(timer);
+  }, []);
 
   const saveText = useSubmit(async () => {
     setHasSubmitted(true);
@@ -59,7 +67,7 @@ export function TextEditSheet({
       {description !== undefined && <Text color="softText">{description}</Text>}
       <LabelledInput
         {...inputProps}
-        autoFocus
+        ref={inputRef}
         value={text}
         onChangeText={setText}
         returnKeyType={inputProps.multiline ? 'default' : 'done'}

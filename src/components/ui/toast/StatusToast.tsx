@@ -13,7 +13,7 @@ const FOOTER_CLEARANCE = 92;
 export function StatusToast({ message }: { message: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useAnnouncement(message);
+  useAnnouncement(message, { isQueued: true });
   return (
     <View role="status" style={[styles.position, { bottom: insets.bottom + FOOTER_CLEARANCE }]}>
       <Entrance style={styles.pill}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
@@ -16,15 +16,17 @@ interface OnboardingLayoutProps {
 function GradientBackground() {
   const palette = usePalette();
   return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-      <Defs>
-        <LinearGradient id="onboardingGradient" x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={0} stopColor={palette.brand.tint} />
-          <Stop offset={1} stopColor={palette.page} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill="url(#onboardingGradient)" />
-    </Svg>
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="onboardingGradient" x1={0} y1={0} x2={0} y2={1}>
+            <Stop offset={0} stopColor={palette.brand.tint} />
+            <Stop offset={1} stopColor={palette.page} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#onboardingGradient)" />
+      </Svg>
+    </View>
   );
 }
 

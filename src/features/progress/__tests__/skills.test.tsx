@@ -99,5 +99,5 @@ test('pressing a skill opens its track', async () => {
 test('the empty state leads to Practice', async () => {
   const app = await openProgress();
   await app.pressButton('Try a scenario');
-  expect(screen.getByRole('tab', { name: 'Practice' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Practice' })).toBeSelected();
 });

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card, Icon, Row, Text } from '../../../components/ui';
 import { formatCount, formatInteger } from '../../../lib/text';
 import { useStoreSelector } from '../../../store/hooks';
 import { selectLevelProgress, selectTotalXp } from '../../../store/selectors';
 import { spacing } from '../../../theme';
+
+/** Three tiles fit side by side on a 360-point screen. */
+const MIN_TILE_WIDTH = 102;
 
 function Tile({ icon, value, label }: { icon: ReactNode; value: string; label: string }) {
   return (
@@ -25,6 +28,8 @@ export function TotalTiles() {
   const { level } = useStoreSelector(selectLevelProgress);
   const currentStreak = useStoreSelector((state) => state.progress.currentStreak);
   const longestStreak = useStoreSelector((state) => state.progress.longestStreak);
+  // Without a basis, Yoga measures the nested row as wrapped and leaves a gap below it.
+  const streaksWidth = (2 * MIN_TILE_WIDTH + spacing.sm) * useWindowDimensions().fontScale;
 
   return (
     <Row align="stretch" canWrap>
@@ -33,7 +38,7 @@ export function TotalTiles() {
         value={`${formatInteger(totalXp)} XP`}
         label={`Level ${level}`}
       />
-      <Row align="stretch" canWrap style={styles.streaks}>
+      <Row align="stretch" canWrap style={[styles.streaks, { flexBasis: streaksWidth }]}>
         <Tile
           icon={<Icon name="flame" color="warmth" />}
           value={formatCount(currentStreak, 'day')}
@@ -50,11 +55,10 @@ export function TotalTiles() {
 }
 
 const styles = StyleSheet.create({
-  // Three tiles fit side by side on a 360-point screen.
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 102,
+    minWidth: MIN_TILE_WIDTH,
     gap: 2,
     padding: spacing.smd,
     paddingRight: spacing.xs,

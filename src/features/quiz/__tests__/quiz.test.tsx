@@ -100,7 +100,7 @@ test('the questions stay the same across midnight', async () => {
 test('leaving before any answer does not ask', async () => {
   const app = await openQuiz();
   await app.pressButton('Close');
-  expect(screen.getByRole('tab', { name: 'Practice' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Practice' })).toBeOnTheScreen();
 });
 
 test('staying keeps the answers given', async () => {

@@ -32,7 +32,7 @@ function CelebrationCard({ celebration }: { celebration: Celebration }) {
           overline: 'New level',
           title: `You reached level ${celebration.level}`,
         };
-  useAnnouncement(`${overline}: ${title}`);
+  useAnnouncement(`${overline}: ${title}`, { isQueued: true });
 
   useEffect(() => {
     playHaptic('achievement');
