@@ -17,8 +17,11 @@ export function listSteps(scenario, ratings) {
     const optionIndex = node.options.findIndex((option) => option.rating === rating);
     const option = node.options[optionIndex];
     const nextNode = getNode(option.nextNodeId);
-    const nextPartnerText = [option.reaction, nextNode.partnerLine].filter(Boolean).join(' ');
-    steps.push({ node, optionIndex, option, nextNode, nextPartnerText });
+    const isSingleBubble = option.reaction && !nextNode.narration;
+    const lastBubbleText = isSingleBubble
+      ? `${option.reaction} ${nextNode.partnerLine}`
+      : nextNode.partnerLine;
+    steps.push({ node, optionIndex, option, nextNode, lastBubbleText });
   }
   return steps;
 }

@@ -84,7 +84,7 @@ test('without on-device speech, voice is hidden and typing remains', async ({ pa
   await expect(getButton(page, /Speak/)).toBeHidden();
 
   await typeReply(page, goodStep.option.text);
-  await expect(getVisibleText(page, goodStep.nextPartnerText)).toBeVisible();
+  await expect(getVisibleText(page, goodStep.lastBubbleText)).toBeVisible();
 });
 
 test('a language error resets the microphone and offers tap mode, with no penalty', async ({
@@ -143,7 +143,7 @@ test('the feedback and the next partner line are in view after every reply', asy
   await openScenario(page, scenario);
   for (const step of listSteps(scenario, ['good', 'weak', 'okay', 'good'])) {
     await tapReply(page, step);
-    await expect(getVisibleText(page, step.nextPartnerText)).toBeInViewport({ ratio: 1 });
+    await expect(getVisibleText(page, step.lastBubbleText)).toBeInViewport({ ratio: 1 });
     await expect(getVisibleText(page, step.option.feedback)).toBeInViewport({ ratio: 1 });
   }
 });
@@ -157,7 +157,7 @@ test('feedback that is taller than the chat is shown from its top', async ({ pag
   await expect(getVisibleText(page, '5 points')).toBeInViewport();
 
   await pressButton(page, 'Show the latest line');
-  await expect(getVisibleText(page, okayStep.nextPartnerText)).toBeInViewport({ ratio: 1 });
+  await expect(getVisibleText(page, okayStep.lastBubbleText)).toBeInViewport({ ratio: 1 });
 });
 
 test('four replies wrap, scroll and can be tapped at 200% text and 320 wide', async ({ page }) => {

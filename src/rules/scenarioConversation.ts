@@ -4,7 +4,9 @@ import type { AttemptTurn } from '../types/records';
 /** A point in a conversation at which the partner has just spoken. */
 export interface Prompt {
   node: ScenarioNode;
-  /** The reaction to the previous reply, followed by the node's line. */
+  /** The partner's response to the previous reply. */
+  reaction?: string;
+  /** `reaction` followed by the node's line. */
   partnerText: string;
   /** The learner's replies before this point, oldest first. */
   previousReplies: string[];
@@ -59,6 +61,7 @@ export function replayTurns(scenario: Scenario, turns: readonly AttemptTurn[]): 
     const node = getNode(scenario, option.nextNodeId);
     prompt = {
       node,
+      reaction: option.reaction,
       partnerText: option.reaction ? `${option.reaction} ${node.partnerLine}` : node.partnerLine,
       previousReplies: [...prompt.previousReplies, turn.replyText],
     };

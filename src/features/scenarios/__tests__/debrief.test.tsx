@@ -65,9 +65,9 @@ test('an all-good run offers another attempt in place of a retry', async () => {
 test('the whole conversation can be reread', async () => {
   const app = await openDebrief(MIXED);
   await app.pressButton(/Reread the conversation/);
-  for (const { option, nextPartnerText } of steps) {
+  for (const { option, lastBubbleText } of steps) {
     expect(screen.getByText(option.text)).toBeOnTheScreen();
-    expect(screen.getByText(nextPartnerText)).toBeOnTheScreen();
+    expect(screen.getByText(lastBubbleText)).toBeOnTheScreen();
   }
 });
 
@@ -90,7 +90,7 @@ describe('Retry that turn', () => {
     const app = await openRetry();
     await app.pressButton(retriedStep.option.text);
     expect(screen.getByText(retriedStep.option.feedback)).toBeOnTheScreen();
-    expect(screen.getByText(retriedStep.nextPartnerText)).toBeOnTheScreen();
+    expect(screen.getByText(retriedStep.lastBubbleText)).toBeOnTheScreen();
     expect(screen.queryByText('+10')).toBeNull();
   });
 

@@ -52,7 +52,7 @@ test('with no overlap the feedback says which reply the conversation follows', a
   await sendReply(UNMATCHED_REPLY);
   expect(screen.getByText('The conversation carries on from')).toBeOnTheScreen();
   expect(screen.getByText(quoteOption(okayStep))).toBeOnTheScreen();
-  expect(screen.getByText(okayStep.nextPartnerText)).toBeOnTheScreen();
+  expect(screen.getByText(okayStep.lastBubbleText)).toBeOnTheScreen();
 });
 
 test("the coach's strengths are shown", async () => {

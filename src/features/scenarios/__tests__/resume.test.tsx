@@ -22,7 +22,7 @@ test('leaving after a reply marks the scenario in progress', async () => {
 test('reopening shows the conversation so far', async () => {
   await renderPlayer({ data: halfPlayed });
   expect(screen.getByText(steps[0].option.text)).toBeOnTheScreen();
-  expect(screen.getByText(steps[1].nextPartnerText)).toBeOnTheScreen();
+  expect(screen.getByText(steps[1].lastBubbleText)).toBeOnTheScreen();
 });
 
 test('Resume continues the stored attempt', async () => {

@@ -17,6 +17,8 @@ export function buildTurnAnnouncement({
   partnerName,
   isScored,
 }: TurnAnnouncementInput): string {
+  const { node, reaction, partnerText } = nextPrompt;
+  const quotePartner = (text: string) => `${partnerName}: ${text}`;
   const labels = [
     getTurnAppearance(exchange).title,
     ...(isScored ? [formatCount(exchange.turn.points, 'point')] : []),
@@ -25,8 +27,9 @@ export function buildTurnAnnouncement({
   const sentences = [
     ...labels.map((label) => `${label}.`),
     explainTurn(exchange),
-    nextPrompt.node.narration,
-    `${partnerName}: ${nextPrompt.partnerText}`,
+    ...(node.narration === undefined
+      ? [quotePartner(partnerText)]
+      : [reaction && quotePartner(reaction), node.narration, quotePartner(node.partnerLine)]),
   ];
   return sentences.filter(Boolean).join(' ');
 }

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 
-import { Entrance, MessageBubble, Text } from '../../../../components/ui';
+import { Entrance } from '../../../../components/ui';
 import type { Scenario } from '../../../../content/types';
 import type { Exchange, Prompt } from '../../../../rules/scenarioConversation';
 import { spacing } from '../../../../theme';
+import { PartnerTurn } from './PartnerTurn';
 import { ReplyBubble } from './ReplyBubble';
 import { ScenarioIntro } from './ScenarioIntro';
 import { TurnFeedback, type FeedbackOptions } from './TurnFeedback';
@@ -39,12 +40,7 @@ export const TranscriptSection = memo(function TranscriptSection({
       ) : (
         <ScenarioIntro scenario={scenario} />
       )}
-      {prompt.node.narration !== undefined && (
-        <Text variant="caption" color="softText" align="center" style={styles.narration}>
-          {prompt.node.narration}
-        </Text>
-      )}
-      <MessageBubble partnerName={scenario.partnerName} text={prompt.partnerText} />
+      <PartnerTurn partnerName={scenario.partnerName} prompt={prompt} />
       {exchange && <ReplyBubble exchange={exchange} />}
     </Entrance>
   );
@@ -52,5 +48,4 @@ export const TranscriptSection = memo(function TranscriptSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.smd },
-  narration: { paddingHorizontal: spacing.md },
 });

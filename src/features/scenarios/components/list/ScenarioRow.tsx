@@ -45,7 +45,13 @@ export const ScenarioRow = memo(function ScenarioRow({
     >
       {(hasBestScore || isInProgress) && (
         <Row canWrap style={styles.tags}>
-          {hasBestScore && <Tag icon="trophy" tone="good" label={`Best ${bestScore}`} />}
+          {hasBestScore && (
+            <Tag
+              icon="trophy"
+              tone={bestScore > 0 ? 'good' : 'neutral'}
+              label={`Best ${bestScore}`}
+            />
+          )}
           {isInProgress && <Tag icon="pause" tone="okay" label="In progress" />}
         </Row>
       )}
