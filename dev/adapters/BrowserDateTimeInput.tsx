@@ -31,7 +31,7 @@ function getInputStyle(palette: Palette): CSSProperties {
   };
 }
 
-/** The browser's own date or time input. Like a system picker, it reports only valid values. */
+/** The browser's own date or time input. It reports complete values, and the form validates them. */
 export function BrowserDateTimeInput({
   mode,
   label,
@@ -40,12 +40,13 @@ export function BrowserDateTimeInput({
   onChange,
 }: DateTimeInputProps) {
   const palette = usePalette();
-  // An incomplete or out-of-range value stays visible until the input loses focus.
+  // An incomplete value stays visible until the input loses focus.
   const [invalidValue, setInvalidValue] = useState<string | null>(null);
 
   function handleChange({ target }: ChangeEvent<HTMLInputElement>): void {
-    setInvalidValue(target.validity.valid ? null : target.value);
-    if (target.validity.valid) onChange(target.value);
+    const isComplete = target.validity.valid || target.validity.rangeOverflow;
+    setInvalidValue(isComplete ? null : target.value);
+    if (isComplete) onChange(target.value);
   }
 
   return (
