@@ -7,9 +7,13 @@ const path = require('node:path');
  * requires nothing has imported that module yet, and an Android release build crashes.
  */
 function listEagerModulePaths() {
-  const packageDirectory = path.dirname(require.resolve('react-native-gesture-handler/package.json'));
+  const packageDirectory = path.dirname(
+    require.resolve('react-native-gesture-handler/package.json'),
+  );
   const sourceDirectory = path.join(packageDirectory, 'src');
-  return readdirSync(sourceDirectory, { recursive: true }).map((name) => path.join(sourceDirectory, name));
+  return readdirSync(sourceDirectory, { recursive: true }).map((name) =>
+    path.join(sourceDirectory, name),
+  );
 }
 
 /** The Metro settings shared by the release entry and the dev entry. */
