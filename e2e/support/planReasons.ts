@@ -23,7 +23,7 @@ const REASONS = {
     },
   },
   weakestSkill: {
-    pattern: /^For (.+), where (\d+) of (\d+) recent tries went well$/,
+    pattern: /^Room to grow in (.+): (\d+) of (\d+) went well$/,
     verifyClaim({ scenario, captures: [trackTitle, ...shownCounts] }, { replies, answers, today }) {
       const { id } = listTracks().find(({ title }) => title === trackTitle);
       const { successCount, totalCount } = countRecentResults([...replies, ...answers], id, today);

@@ -14,10 +14,11 @@ export function loadScenario(scenarioId: string): Scenario {
   return loadModule();
 }
 
-/** The scenario that lists `lessonId` earliest. A tie goes to the easier scenario. */
+/** The easiest scenario that exercises `lessonId`. A tie goes to the one that lists it earliest. */
 export function findScenarioForLesson(lessonId: string): ScenarioSummary | undefined {
-  return listScenarioSummaries()
-    .filter(({ lessonIds }) => lessonIds.includes(lessonId))
+  const scenarios = listScenarioSummaries().filter(({ lessonIds }) => lessonIds.includes(lessonId));
+  return scenarios
+    .filter(({ difficulty }) => difficulty === scenarios[0]?.difficulty)
     .sort(
       (first, second) => first.lessonIds.indexOf(lessonId) - second.lessonIds.indexOf(lessonId),
     )[0];

@@ -19,7 +19,7 @@ export const INSIGHT_ENTRY_LIMIT = 100;
 
 const TOP_TECHNIQUE_COUNT = 3;
 /** The middle of the scale, which the learner sees as "All right". */
-const NEUTRAL_COMFORT = 3;
+export const NEUTRAL_COMFORT = 3;
 
 export interface ComfortWeek {
   weekStart: LocalDate;
@@ -96,8 +96,8 @@ export function findLowestSetting(settings: readonly SettingComfort[]): LowestSe
 }
 
 /**
- * The available lesson that ranks `setting` highest, else the completed lesson that does.
- * A tie follows the goal's track order. Never a locked lesson.
+ * The first available lesson that suits `setting` in the goal's track order, else the first
+ * completed one. Never a locked lesson.
  */
 export function suggestLesson(
   setting: Setting,
@@ -106,8 +106,7 @@ export function suggestLesson(
 ): LessonSuggestion | null {
   const rankedLessons = listTrackIdsForGoal(goal)
     .flatMap(listTrackLessons)
-    .filter(({ settings }) => settings.includes(setting))
-    .sort((first, second) => first.settings.indexOf(setting) - second.settings.indexOf(setting));
+    .filter(({ settings }) => settings.includes(setting));
 
   const availableLesson = rankedLessons.find(
     (lesson) => getLessonStatus(lesson, completedLessonIds) === 'available',

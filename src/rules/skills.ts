@@ -14,6 +14,8 @@ export const MIN_VERDICT_SAMPLE_SIZE = 8;
 const STRONG_SUCCESS_RATE = 0.75;
 const DEVELOPING_SUCCESS_RATE = 0.5;
 
+const PREDICTION_LESSON_ID = 'test-the-worry';
+
 export type SkillVerdict = 'strong' | 'developing' | 'weak';
 
 type ResultCounts = Omit<LessonResult, 'lessonId'>;
@@ -74,18 +76,26 @@ function assessTrack(track: Track, { replies, answers }: PracticeResults): Skill
   };
 }
 
+/** The challenge's own lesson and, if a prediction was checked, the lesson that teaches that. */
+function listChallengeLessonIds({ challengeId, predictionCount }: DoneChallenge): string[] {
+  const lessonIds = [
+    findChallenge(challengeId)?.lessonId,
+    predictionCount > 0 ? PREDICTION_LESSON_ID : undefined,
+  ];
+  return [...new Set(lessonIds)].filter((lessonId) => lessonId !== undefined);
+}
+
 /**
- * One lesson id for each real-world use. A challenge is skipped when an entry of the same date
- * lists its technique, because reflecting on a challenge creates such an entry.
+ * One lesson id for each real-world use. A challenge's lesson is skipped when an entry of the same
+ * date lists it, because reflecting on a challenge creates such an entry.
  */
 function listUsedLessonIds({ techniques, challenges }: RealWorldUses): string[] {
-  const challengeLessonIds = challenges.flatMap(({ date, challengeId }) => {
-    const lessonId = findChallenge(challengeId)?.lessonId;
-    const isInJournal = techniques.some(
-      (entry) => entry.date === date && entry.lessonId === lessonId,
-    );
-    return lessonId && !isInJournal ? [lessonId] : [];
-  });
+  const challengeLessonIds = challenges.flatMap((challenge) =>
+    listChallengeLessonIds(challenge).filter(
+      (lessonId) =>
+        !techniques.some((entry) => entry.date === challenge.date && entry.lessonId === lessonId),
+    ),
+  );
   return [...techniques.map(({ lessonId }) => lessonId), ...challengeLessonIds];
 }
 

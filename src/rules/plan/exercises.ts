@@ -19,10 +19,9 @@ function suggestGame({ todayActivityKinds }: PlanInput): ExerciseSuggestion | nu
   return todayActivityKinds.includes('open_closed') ? null : { kind: 'game' };
 }
 
-/** True for due reviews, and for topics while the preparation goal has no prep list. */
+/** True for due reviews, and for topics until the first prep list is saved. */
 export function isPriorityExercise({ kind }: ExerciseSuggestion, input: PlanInput): boolean {
-  const needsPrepList = input.goal === 'preparation' && !input.hasPrepList;
-  return kind === 'review' || (kind === 'topics' && needsPrepList);
+  return kind === 'review' || (kind === 'topics' && !input.hasPrepList);
 }
 
 /** The exercises not yet done today: those with priority, then the others in daily rotation. */

@@ -1,7 +1,7 @@
 import { findLesson, getLesson } from '../../content/lessons';
 import { listScenarioSummaries } from '../../content/scenarios';
 import type { ScenarioSummary } from '../../content/types';
-import type { Goal } from '../../types/enums';
+import { DIFFICULTIES, type Goal } from '../../types/enums';
 import { findLowestSetting } from '../insights';
 import { findWeakestSkill } from '../skills';
 import { rotateByDate } from './rotation';
@@ -29,14 +29,24 @@ function listUnfinished(scenarios: readonly ScenarioSummary[], input: PlanInput)
   return scenarios.filter(({ id }) => !input.finishedScenarioIds.includes(id));
 }
 
+/** The scenarios at most one difficulty above the hardest that the learner has finished. */
+function listEligibleScenarios({ finishedScenarioIds }: PlanInput): ScenarioSummary[] {
+  const getRank = ({ difficulty }: ScenarioSummary) => DIFFICULTIES.indexOf(difficulty);
+  const finished = listScenarioSummaries().filter(({ id }) => finishedScenarioIds.includes(id));
+  const maxRank = Math.max(0, ...finished.map((scenario) => getRank(scenario) + 1));
+  return listScenarioSummaries().filter((scenario) => getRank(scenario) <= maxRank);
+}
+
 /** Null once a matching scenario has been finished today, because the reason has been acted on. */
 function createCandidate(
   reason: ScenarioReason,
   isMatch: (scenario: ScenarioSummary) => boolean,
-  { todayScenarioIds }: PlanInput,
+  input: PlanInput,
 ): Candidate | null {
-  const scenarios = listScenarioSummaries().filter(isMatch);
-  return scenarios.some(({ id }) => todayScenarioIds.includes(id)) ? null : { reason, scenarios };
+  const scenarios = listEligibleScenarios(input).filter(isMatch);
+  return scenarios.some(({ id }) => input.todayScenarioIds.includes(id))
+    ? null
+    : { reason, scenarios };
 }
 
 function findLessonCandidate(input: PlanInput): Candidate | null {
@@ -64,11 +74,11 @@ function findSettingCandidate(input: PlanInput): Candidate | null {
 /** The goal's scenarios, unless they are all finished while others are not. */
 function getDefaultCandidate(input: PlanInput): Candidate {
   const isGoalMatch = GOAL_FILTERS[input.goal];
-  const unfinished = listUnfinished(listScenarioSummaries(), input);
+  const unfinished = listUnfinished(listEligibleScenarios(input), input);
   if (unfinished.length > 0 && !unfinished.some(isGoalMatch)) {
     return { reason: { kind: 'unfinished' }, scenarios: unfinished };
   }
-  const scenarios = listScenarioSummaries().filter(isGoalMatch);
+  const scenarios = listEligibleScenarios(input).filter(isGoalMatch);
   return { reason: { kind: 'goal', goal: input.goal }, scenarios };
 }
 

@@ -13,6 +13,8 @@ export interface LessonResult {
 export interface DoneChallenge {
   date: LocalDate;
   challengeId: string;
+  /** 1 if comfort was rated both before and after, otherwise 0. */
+  predictionCount: number;
 }
 
 /** One technique of one journal entry. */
@@ -52,8 +54,10 @@ export function buildAnswerResultQuery(since: Timestamp): ListQuery<LessonResult
 
 export function buildDoneChallengeQuery(firstDate: LocalDate): ListQuery<DoneChallenge> {
   return {
-    columns: ['date', 'challengeId'],
-    sql: 'SELECT date, challengeId FROM challenge_days WHERE date >= ? AND doneAt IS NOT NULL',
+    columns: ['date', 'challengeId', 'predictionCount'],
+    sql: `SELECT date, challengeId,
+        expectedComfort IS NOT NULL AND actualComfort IS NOT NULL AS predictionCount
+      FROM challenge_days WHERE date >= ? AND doneAt IS NOT NULL`,
     parameters: [firstDate],
   };
 }

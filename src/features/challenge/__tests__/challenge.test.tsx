@@ -176,6 +176,13 @@ describe('"Reflect on this"', () => {
     expect(screen.getByRole('checkbox', { name: getLesson(lessonId).title })).toBeChecked();
   });
 
+  test('files the note of an uneasy day under what to improve', async () => {
+    const app = await openDoneChallenge({ note: 'I froze.', actualComfort: 1 });
+    await app.pressButton('Reflect on this');
+    expect(screen.getByLabelText('What to improve')).toHaveDisplayValue('I froze.');
+    expect(screen.getByLabelText('What went well').props.value).not.toContain('I froze.');
+  });
+
   test('stays within the limit for a note of 2,000 characters', async () => {
     const app = await openDoneChallenge({ note: 'x'.repeat(2000) });
     await app.pressButton('Reflect on this');

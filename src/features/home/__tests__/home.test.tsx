@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildDoneChallenge } from '../../../../test/activityRecords';
 import { seedDatabase } from '../../../../test/createTestStore';
 import { createTestDatabase } from '../../../../test/fakes/testDatabase';
 import { createTestDevice } from '../../../../test/fakes/testDevice';
@@ -55,6 +56,17 @@ describe("today's challenge", () => {
   test('starts as the gentler version for the anxiety goal', async () => {
     const app = await renderApp({ data: { profile: buildProfile({ goal: 'anxiety' }) } });
     expect(screen.getByText(getStoredChallenge(app, '2027-01-08').gentler)).toBeOnTheScreen();
+  });
+
+  test('asks how it went while a prediction is waiting', async () => {
+    const day = buildDoneChallenge({
+      date: '2027-01-08',
+      done: false,
+      doneAt: null,
+      expectedComfort: 2,
+    });
+    await renderApp({ data: { challengeDays: [day] } });
+    expect(screen.getByRole('button', { name: 'How did it go?' })).toBeOnTheScreen();
   });
 
   test('changes when the app is left open across midnight', async () => {

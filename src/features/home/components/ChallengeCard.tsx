@@ -7,6 +7,12 @@ import { CHALLENGE_XP } from '../../../rules/xp';
 import { useStoreDispatch, useStoreSelector } from '../../../store/hooks';
 import { loadTodayChallenge } from '../../../store/thunks/today';
 import { cornerRadius, createStyleHook, layoutStyles, spacing } from '../../../theme';
+import type { ChallengeDay } from '../../../types/records';
+
+function getButtonLabel({ done, expectedComfort }: ChallengeDay): string {
+  if (done) return 'See how it went';
+  return expectedComfort === null ? 'Take it on' : 'How did it go?';
+}
 
 export function ChallengeCard() {
   const styles = useStyles();
@@ -46,7 +52,7 @@ export function ChallengeCard() {
       <Button
         variant="hero"
         isCompact
-        label={day.done ? 'See how it went' : 'Take it on'}
+        label={getButtonLabel(day)}
         onPress={() => navigation.navigate('Challenge')}
       />
     </Card>

@@ -110,5 +110,15 @@ test('closing a lesson while it is being completed stays on the screen below', a
   const buttons = ['Complete lesson', 'Close'].map((name) => screen.getByRole('button', { name }));
   await act(async () => buttons.forEach(({ props }) => props.onClick({})));
   await app.advanceTime();
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Home' })).toBeSelected();
+});
+
+test('a reread on a day without XP says what would make the day count', async () => {
+  const app = await renderApp({ data: { lessonProgress: buildLessonProgress([lesson.id]) } });
+  await app.openTab('Learn');
+  await app.pressButton(/First Words/);
+  await app.pressButton(/A warm hello/);
+  for (let index = 1; index < lesson.cards.length; index += 1) await app.pressButton('Next');
+  await app.pressButton('Complete lesson');
+  expect(screen.getByText(/would make today count/)).toBeOnTheScreen();
 });

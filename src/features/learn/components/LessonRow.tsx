@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card, InsetLink, ListItem } from '../../../components/ui';
+import { DIFFICULTY_LABELS } from '../../../content/labels';
 import { findScenarioForLesson } from '../../../content/scenarios';
 import type { Lesson } from '../../../content/types';
 import type { LessonStatus } from '../../../rules/lessonOrder';
@@ -47,7 +48,7 @@ export function LessonRow({ lesson, status }: { lesson: Lesson; status: LessonSt
         <InsetLink
           icon="chatbubbles-outline"
           title="Rehearse it"
-          subtitle={scenario.title}
+          subtitle={`${scenario.title} · ${DIFFICULTY_LABELS[scenario.difficulty]}`}
           onPress={() => navigation.navigate('ScenarioPlayer', { scenarioId: scenario.id })}
         />
       )}

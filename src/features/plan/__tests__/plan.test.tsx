@@ -75,7 +75,7 @@ describe('due reviews', () => {
 test('the weakest skill is named with its counts', async () => {
   const ratings = Array(8).fill('okay').fill('good', 0, 3);
   await renderApp({ data: buildScenarioHistory({ lessonId: 'warm-hello', ratings }) });
-  const reason = `For ${getTrack('first-words').title}, where 3 of 8 recent tries went well`;
+  const reason = `Room to grow in ${getTrack('first-words').title}: 3 of 8 went well`;
   expect(screen.getByText(reason)).toBeOnTheScreen();
 });
 
@@ -129,4 +129,13 @@ test('a failed read hides the card and leaves the rest of Home', async () => {
   await renderApp({ database });
   expect(screen.queryByText('Also for today')).toBeNull();
   expect(screen.getByText('Continue lesson')).toBeOnTheScreen();
+});
+
+test('a learner who has finished no scenario is offered a beginner one after any lesson', async () => {
+  const beginnerLessonIds = listScenarioSummaries()
+    .filter(({ difficulty }) => difficulty === 'beginner')
+    .flatMap(({ lessonIds }) => lessonIds);
+  const lesson = listLessons().find(({ id }) => !beginnerLessonIds.includes(id));
+  await renderApp({ data: { lessonProgress: buildLessonProgress([lesson.id]) } });
+  expect(findSuggestedScenario().difficulty).toBe('beginner');
 });

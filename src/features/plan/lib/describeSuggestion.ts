@@ -18,7 +18,7 @@ function describeScenarioReason(reason: ScenarioReason): string {
       return `Practises your latest lesson, “${reason.lesson.title}”`;
     case 'weakest_skill': {
       const { track, combined } = reason.skill;
-      return `For ${track.title}, where ${combined.successCount} of ${combined.totalCount} recent tries went well`;
+      return `Room to grow in ${track.title}: ${combined.successCount} of ${combined.totalCount} went well`;
     }
     case 'hardest_setting':
       return `${SETTING_PLURAL_LABELS[reason.setting]} feel hardest in your journal`;
