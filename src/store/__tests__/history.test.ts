@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
 
+import { buildDoneChallenge } from '../../../test/activityRecords';
+import { createTestStore } from '../../../test/createTestStore';
 import { historyArbitrary } from './historyArbitrary';
 import { predictHistory, shiftDate, sumAmounts } from './historyOracle';
 import { runHistory } from './historyRunner';
@@ -126,4 +128,12 @@ test('a date always shows the challenge that it showed first', async () => {
       earlierResults.find(({ expected }) => expected.today === result.expected.today) ?? result;
     expect(result.actual.challengeId).toBe(firstResult.actual.challengeId);
   });
+});
+
+// Dates exactly 14 days apart almost never hash to one challenge, so histories miss this boundary.
+test.each([-14, 14])('the challenge stored %i days from today is not picked', async (dayCount) => {
+  const { date, challengeId } = (await createTestStore()).store.getState().today.challengeDay;
+  const challengeDays = [buildDoneChallenge({ date: shiftDate(date, dayCount), challengeId })];
+  const { store } = await createTestStore({ data: { challengeDays } });
+  expect(store.getState().today.challengeDay.challengeId).not.toBe(challengeId);
 });
