@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { systemClock } from '../src/device/clock/systemClock';
+import { scheduleIdleTask } from '../src/device/scheduleIdleTask';
 import type { Device } from '../src/device/types';
 import { BrowserDateTimeInput } from './adapters/BrowserDateTimeInput';
 import { browserFiles } from './adapters/browserFiles';
@@ -12,6 +13,7 @@ export const browserDevice: Device = {
   clock: systemClock,
   createId: () => randomUUID(),
   getRandom: Math.random,
+  scheduleIdleTask,
   speech: browserSpeech,
   reminders: browserReminders,
   files: browserFiles,

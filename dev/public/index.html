@@ -23,7 +23,8 @@
        */
       [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
+        pointer-events: none;
       }
 
       /* On a desktop, frame the app at phone size. The transform keeps modals inside the frame. */

@@ -6,6 +6,7 @@ import { expoFiles } from './files/expoFiles';
 import { expoHaptics } from './haptics/expoHaptics';
 import { SystemDateTimeInput } from './picker/SystemDateTimeInput';
 import { expoReminders } from './reminders/expoReminders';
+import { scheduleIdleTask } from './scheduleIdleTask';
 import { expoSpeech } from './speech/expoSpeech';
 import type { Device } from './types';
 
@@ -14,6 +15,7 @@ export const expoDevice: Device = {
   clock: systemClock,
   createId: () => randomUUID(),
   getRandom: Math.random,
+  scheduleIdleTask,
   speech: expoSpeech,
   reminders: expoReminders,
   files: expoFiles,

@@ -23,6 +23,8 @@ export interface Device {
   openSystemSettings(): Promise<void>;
   /** Applies the appearance to system UI (keyboard, pickers, share sheet). */
   setSystemAppearance(appearance: Appearance): void;
+  /** Runs `task` when the JS thread is idle. Returns a function that cancels it. */
+  scheduleIdleTask(task: () => void): () => void;
   /** Resolves when Skia can be imported. */
   loadChartEngine(): Promise<void>;
   entitlements?: Entitlements;

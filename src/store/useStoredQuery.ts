@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { QueryState } from '../types/query';
 import type { Thunk } from './createStore';
@@ -30,6 +30,11 @@ export function useStoredQuery<Data>(createThunk: () => Thunk<Data>): QueryState
       if (latestRequest.current === request) setResult({ hasFailed: true });
     }
   }, [createThunk, store]);
+
+  // A preloaded screen is mounted before it is focused.
+  useEffect(() => {
+    if (!latestRequest.current) void reloadData();
+  }, [reloadData]);
 
   useFocusEffect(
     useCallback(() => {

@@ -26,6 +26,7 @@ export function createFakeClock(timestamp: string, zone: string): FakeClock {
   let reading = createReading(timestamp, zone);
   return {
     getNow: () => reading,
+    getEpochMs: () => Date.parse(reading.timestamp),
     setTime(nextTimestamp, nextZone = currentZone) {
       reading = createReading(nextTimestamp, nextZone);
       currentZone = nextZone;

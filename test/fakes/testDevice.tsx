@@ -25,6 +25,8 @@ export function createTestDevice({ time = '2027-01-08T10:00', zone = 'Europe/Lon
     DateTimeInput: FakeDateTimeInput,
     openSystemSettings: jest.fn(async () => undefined),
     setSystemAppearance: jest.fn(),
+    // Never idle, so that preloading makes no query that a test did not ask for.
+    scheduleIdleTask: () => () => undefined,
     // Never resolves: Skia's drawing is tested in Chromium, and a chart's text needs no engine.
     loadChartEngine: () => new Promise<void>(() => undefined),
   };

@@ -14,4 +14,5 @@ export function getClockReading(instant: Date): ClockReading {
 
 export const systemClock: Clock = {
   getNow: () => getClockReading(new Date()),
+  getEpochMs: () => Date.now(),
 };

@@ -1,4 +1,5 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ComponentType } from 'react';
 
 import { useDevice } from '../../../device/deviceContext';
 import type { Device } from '../../../device/types';
@@ -18,16 +19,20 @@ async function loadSkiaPlot(device: Device): Promise<SkiaPlotState> {
   }
 }
 
-/** Loads the chart engine and only then the component that imports Skia. */
+/** On the screen's first focus, loads the chart engine and then the component that imports Skia. */
 export function useSkiaPlot(): SkiaPlotState {
   const device = useDevice();
   const [state, setState] = useState<SkiaPlotState>({ status: 'loading' });
+  const isReady = state.status === 'ready';
 
-  useEffect(() => {
-    // Evaluating Skia blocks the JS thread, so it runs in a later task than the screen's commit.
-    const timer = setTimeout(() => void loadSkiaPlot(device).then(setState), 0);
-    return () => clearTimeout(timer);
-  }, [device]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isReady) return;
+      // Evaluating Skia blocks the JS thread, so it runs in a later task than the screen's commit.
+      const timer = setTimeout(() => void loadSkiaPlot(device).then(setState), 0);
+      return () => clearTimeout(timer);
+    }, [device, isReady]),
+  );
 
   return state;
 }

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { listGameQuestions } from '../../../content/gameQuestions';
-import type { Clock } from '../../../device/clock/types';
 import { useDevice } from '../../../device/deviceContext';
 import { addForegroundExitListener } from '../../../lib/appState';
 import { shuffleItems } from '../../../lib/random';
@@ -19,10 +18,6 @@ import {
 
 const TICK_INTERVAL_MS = 250;
 
-function getEpochMs(clock: Clock): number {
-  return Date.parse(clock.getNow().timestamp);
-}
-
 /** Runs the game's timer and pauses it outside the foreground. The session resets on unmount. */
 export function useGameSession() {
   const dispatch = useStoreDispatch();
@@ -31,7 +26,10 @@ export function useGameSession() {
 
   useEffect(() => {
     if (status !== 'playing') return;
-    const timer = setInterval(() => dispatch(gameTimerTicked(getEpochMs(clock))), TICK_INTERVAL_MS);
+    const timer = setInterval(
+      () => dispatch(gameTimerTicked(clock.getEpochMs())),
+      TICK_INTERVAL_MS,
+    );
     const subscription = addForegroundExitListener(() => dispatch(gamePaused()));
     return () => {
       clearInterval(timer);
@@ -49,11 +47,11 @@ export function useGameSession() {
     status,
     startGame() {
       const deck = shuffleItems(listGameQuestions(), getRandom);
-      dispatch(gameStarted({ resultId: createId(), deck, nowMs: getEpochMs(clock) }));
+      dispatch(gameStarted({ resultId: createId(), deck, nowMs: clock.getEpochMs() }));
     },
     answerCard: (cardIndex: number, answer: GameAnswer) =>
       dispatch(gameCardAnswered({ cardIndex, answer })),
     pauseGame: () => dispatch(gamePaused()),
-    resumeGame: () => dispatch(gameResumed(getEpochMs(clock))),
+    resumeGame: () => dispatch(gameResumed(clock.getEpochMs())),
   };
 }
