@@ -65,6 +65,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR.light,
   icon: './assets/images/icon.png',
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: '1',

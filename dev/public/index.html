@@ -18,10 +18,11 @@
         display: flex;
       }
       /*
-       * A phone keeps a covered screen laid out. The browser's navigator collapses it to zero size,
-       * which makes its list lose the scroll position.
+       * A phone keeps covered screens and inactive tabs laid out, without drawing them. In a browser
+       * the stack collapses them, which loses a list's scroll position, and the tabs draw them all.
        */
-      [aria-hidden='true'][style*='display: none'] {
+      [aria-hidden='true'][style*='display: none'],
+      [style*='z-index: -1']:has(> [aria-hidden='true']) {
         display: flex !important;
         content-visibility: hidden;
         pointer-events: none;

@@ -43,7 +43,7 @@ test('a prediction survives a restart, is checked and becomes a reflection', asy
   await openChallenge(page);
   await fillChallenge(page, { expectedComfort: 2, fear: 'I will freeze.' });
   await pressButton(page, 'Go back');
-  await expect(getButton(page, 'Take it on')).toBeVisible();
+  await expect(getButton(page, 'How did it go?')).toBeVisible();
 
   await page.reload();
   await openChallenge(page);

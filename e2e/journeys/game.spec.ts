@@ -102,7 +102,7 @@ test.describe('swiping', () => {
 
         const verdict = answer === swipedAnswer ? 'Yes' : 'Not quite';
         await expect(getGameCard(page)).not.toHaveAccessibleName(text);
-        await expect(getVisibleText(page, `${verdict}, that was ${answer}`)).toBeVisible();
+        await expect(getVisibleText(page, `${verdict}, the last one was ${answer}`)).toBeVisible();
       }
     });
   }

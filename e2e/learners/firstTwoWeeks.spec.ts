@@ -79,7 +79,7 @@ test("an anxious learner's first two weeks", async ({ page }) => {
     await fillChallenge(page, { expectedComfort: 1, fear: FEAR });
     await saveScreenshot(page, 'two-weeks-03-prediction');
     await pressButton(page, 'Go back');
-    await expect(getButton(page, 'Take it on')).toBeVisible();
+    await expect(getButton(page, 'How did it go?')).toBeVisible();
 
     await relaunchApp(page, history, '2027-01-04', '19:00');
     await saveScreenshot(page, 'two-weeks-04-evening-home');

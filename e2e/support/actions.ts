@@ -3,7 +3,7 @@ import { expect } from './test';
 /** A Friday morning in London. */
 export const START_TIME = '2027-01-08T10:00:00Z';
 
-/** Screens lower in a stack stay in the DOM, so text is matched among visible elements only. */
+/** Covered screens and other tabs stay in the DOM, so text is matched on the current screen only. */
 export function getVisibleText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }

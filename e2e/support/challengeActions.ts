@@ -4,7 +4,7 @@ import { expect } from './test';
 
 export async function openChallenge(page) {
   await openTab(page, 'Home');
-  await pressButton(page, 'Take it on');
+  await pressButton(page, /^(Take it on|How did it go\?)$/);
 }
 
 /** Fills in the given fields of the open challenge. Comfort values are 1 to 5. */

@@ -35,7 +35,7 @@ export function findLayoutFaults() {
     if (!element.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue;
     const { left, right, width, height } = element.getBoundingClientRect();
     const isControl = element.matches(CONTROL_SELECTOR);
-    const isText = element.matches('[dir="auto"]');
+    const isText = element.matches('[dir="auto"]:not(input)');
     const isScrolling =
       /auto|scroll/.test(getComputedStyle(element).overflowY) &&
       element.scrollHeight > element.clientHeight + 1;

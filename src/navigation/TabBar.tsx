@@ -20,43 +20,58 @@ const MAX_LABEL_SCALE = 1.2;
 /** React Native maps the tab role to no VoiceOver trait. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const styles = useStyles();
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  routeName: keyof TabRoutes;
+  isSelected: boolean;
+}
 
-  function selectTab(route: { key: string; name: string }, isSelected: boolean) {
+function TabButton({ navigation, routeKey, routeName, isSelected }: TabButtonProps) {
+  const styles = useStyles();
+  const { label, icon, selectedIcon } = TABS[routeName];
+  const color = isSelected ? 'brand' : 'softText';
+
+  function selectTab() {
     // The selected tab's stack listens for this event and returns to its first screen.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isSelected) navigation.navigate(route.name);
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected) navigation.navigate(routeName);
   }
 
   return (
+    <Touchable
+      role={TAB_ROLE}
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+      <Text
+        variant="footnote"
+        color={color}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        style={isSelected && styles.selectedLabel}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Row role="tablist" gap="none" style={layoutStyles.centredColumn}>
-        {state.routes.map((route, index) => {
-          const { label, icon, selectedIcon } = TABS[route.name as keyof TabRoutes];
-          const isSelected = index === state.index;
-          const color = isSelected ? 'brand' : 'softText';
-          return (
-            <Touchable
-              key={route.key}
-              role={TAB_ROLE}
-              aria-label={label}
-              aria-selected={isSelected}
-              onPress={() => selectTab(route, isSelected)}
-              style={styles.tab}
-            >
-              <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
-              <Text
-                variant="footnote"
-                color={color}
-                maxFontSizeMultiplier={MAX_LABEL_SCALE}
-                style={isSelected && styles.selectedLabel}
-              >
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            navigation={navigation}
+            routeKey={key}
+            routeName={name as keyof TabRoutes}
+            isSelected={index === state.index}
+          />
+        ))}
       </Row>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { layoutStyles } from '../../theme';
 import type { Tone } from '../../types/enums';
@@ -10,6 +10,9 @@ import { Icon } from './Icon';
 import { IconBox } from './IconBox';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Window width divided by text scale. Below it, the icon would force breaks inside words. */
+const MIN_WIDTH_FOR_ICON = 220;
 
 export interface ListItemProps {
   icon: IconName;
@@ -37,11 +40,12 @@ export function ListItem({
   onPress,
 }: ListItemProps) {
   const cardStyles = useCardStyles();
+  const { width, fontScale } = useWindowDimensions();
   const style = isCard && cardStyles.card;
   const content = (
     <>
       <Row gap="smd">
-        <IconBox icon={icon} tone={tone} />
+        {width / fontScale >= MIN_WIDTH_FOR_ICON && <IconBox icon={icon} tone={tone} />}
         <View style={layoutStyles.fill}>
           <Text variant="heading">{title}</Text>
           {subtitle !== undefined && (

@@ -6,6 +6,7 @@ export { Card, useCardStyles } from './Card';
 export { Chip } from './Chip';
 export { ChoiceChip, ChoiceGroup } from './ChoiceChip';
 export { ConfirmationSheet } from './ConfirmationSheet';
+export { Deferred } from './Deferred';
 export { EmptyView } from './EmptyView';
 export { Entrance } from './Entrance';
 export { ErrorBoundary } from './ErrorBoundary';

@@ -10,7 +10,7 @@ describe.each([
 ])('an answer that is %s', (effect, isCorrect, verdict) => {
   test('gets feedback in words', async () => {
     const { answer } = await answerCard(await startGame(), { isCorrect });
-    expect(screen.getByText(`${verdict}, that was ${answer}`)).toBeOnTheScreen();
+    expect(screen.getByText(`${verdict}, the last one was ${answer}`)).toBeOnTheScreen();
   });
 
   test('plays its haptic effect', async () => {
@@ -23,7 +23,7 @@ describe.each([
 test('a screen reader hears the feedback and the next question', async () => {
   const { answer } = await answerCard(await startGame());
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    `Yes, that was ${answer}. Next: ${getCurrentQuestion().text}`,
+    `Yes, the last one was ${answer}. Next: ${getCurrentQuestion().text}`,
   );
 });
 

@@ -11,12 +11,12 @@ function describeLastAnswer({ deck, answers }: GameRound) {
     ? ({
         icon: 'checkmark-circle',
         tone: 'good',
-        label: `Yes, that was ${question.answer}`,
+        label: `Yes, the last one was ${question.answer}`,
       } as const)
     : ({
         icon: 'close-circle',
         tone: 'weak',
-        label: `Not quite, that was ${question.answer}`,
+        label: `Not quite, the last one was ${question.answer}`,
       } as const);
 }
 

@@ -1,4 +1,12 @@
-import { Column, IconBox, Row, ScreenLayout, StepBar, Text } from '../../../components/ui';
+import {
+  Column,
+  Deferred,
+  IconBox,
+  Row,
+  ScreenLayout,
+  StepBar,
+  Text,
+} from '../../../components/ui';
 import { listTrackLessons } from '../../../content/lessons';
 import { getTrack } from '../../../content/tracks';
 import { getLessonStatus } from '../../../rules/lessonOrder';
@@ -26,13 +34,15 @@ export function TrackScreen({ route }: LearnScreenProps<'Track'>) {
         </Column>
       </Row>
       <StepBar label="Lessons done" stepCount={lessons.length} filledCount={doneCount} />
-      {lessons.map((lesson) => (
-        <LessonRow
-          key={lesson.id}
-          lesson={lesson}
-          status={getLessonStatus(lesson, completedLessonIds)}
-        />
-      ))}
+      <Deferred>
+        {lessons.map((lesson) => (
+          <LessonRow
+            key={lesson.id}
+            lesson={lesson}
+            status={getLessonStatus(lesson, completedLessonIds)}
+          />
+        ))}
+      </Deferred>
     </ScreenLayout>
   );
 }

@@ -101,3 +101,10 @@ test('the empty state leads to Practice', async () => {
   await app.pressButton('Try a scenario');
   expect(screen.getByRole('button', { name: 'Practice' })).toBeSelected();
 });
+
+test('a checked prediction is a real use of Steady Nerves', async () => {
+  await openProgress({
+    challengeDays: [buildDoneChallenge({ challengeId, expectedComfort: 2, actualComfort: 3 })],
+  });
+  expect(screen.getByRole('button', { name: /Steady Nerves.*1 real-life use/ })).toBeOnTheScreen();
+});

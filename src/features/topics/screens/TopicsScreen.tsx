@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ExitGuard, ScreenLayout, Text } from '../../../components/ui';
+import { Deferred, ExitGuard, ScreenLayout, Text } from '../../../components/ui';
 import type { Topic } from '../../../content/types';
 import { formatCount } from '../../../lib/text';
 import { spacing } from '../../../theme';
@@ -60,7 +60,7 @@ export function TopicsScreen({ navigation, route }: RootScreenProps<'Topics'>) {
           onChangeCount={setCount}
           onRedraw={redrawTopics}
         />
-        {topics.map(renderTopic)}
+        <Deferred>{topics.map(renderTopic)}</Deferred>
         {earlierStarredTopics.length > 0 && (
           <Text role="heading" variant="heading" style={styles.sectionHeading}>
             Starred earlier
