@@ -1,6 +1,4 @@
 import { registerRootComponent } from 'expo';
-// Importing it starts SQLite's worker, which then loads while the app's modules are evaluated.
-import 'expo-sqlite';
 
 import { App } from '../src/app/App';
 import { browserDevice } from './browserDevice';

@@ -14,6 +14,9 @@ const MONTH_NAMES = [
 // prettier-ignore
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
+/** Every UTC day has this length, so day arithmetic needs no Luxon, and start-up does not load it. */
+const DAY_MS = 86_400_000;
+
 const PARSE_OPTIONS = { zone: 'utc', locale: 'en-GB' };
 
 function parseDate(date: LocalDate): DateTime<true> {
@@ -29,7 +32,7 @@ export function isValidLocalDate(text: string): boolean {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return parseDate(date).plus({ days: dayCount }).toISODate();
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 /** A sort comparator that puts the earlier date first. */
@@ -40,7 +43,7 @@ export function compareDates(first: LocalDate, second: LocalDate): number {
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return parseDate(endDate).diff(parseDate(startDate), 'days').days;
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 export function countDaysSinceEpoch(date: LocalDate): number {

@@ -1,3 +1,5 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '../../../../test/fakes/testDevice';
@@ -21,11 +23,17 @@ const CHART = {
   ],
 };
 
+const Stack = createNativeStackNavigator();
+
 function renderChart(deviceOverrides = {}) {
   jest.useFakeTimers();
   return render(
     <DeviceContext value={{ ...createTestDevice(), ...deviceOverrides }}>
-      <ChartFrame chart={CHART} />
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen name="Chart">{() => <ChartFrame chart={CHART} />}</Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>
     </DeviceContext>,
   );
 }
