@@ -37,7 +37,7 @@ test.each(['What went well', 'What to improve', 'Who (optional)'])(
     });
     expect(renders).toEqual({
       inputLabels: [label],
-      texts: [label],
+      texts: [],
       controlCount: 0,
       screenCount: 0,
     });
