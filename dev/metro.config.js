@@ -1,3 +1,6 @@
+// Expo's dev server calls Promise.withResolvers, which Node 20 lacks.
+require('promise.withresolvers/auto');
+
 const { createMetroConfig } = require('../scripts/createMetroConfig');
 
 const config = createMetroConfig(__dirname);

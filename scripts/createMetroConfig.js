@@ -3,23 +3,22 @@ const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
 /**
- * Gesture Handler's root view reads a global that its native module sets on import. With inline
- * requires nothing has imported that module yet, and an Android release build crashes.
+ * These packages read globals that their other modules set on import, so they need eager requires.
+ * Without them, Gesture Handler crashes an Android release build and Skia draws nothing in a browser.
  */
-function listEagerModulePaths() {
-  const packageDirectory = path.dirname(
-    require.resolve('react-native-gesture-handler/package.json'),
-  );
-  const sourceDirectory = path.join(packageDirectory, 'src');
-  return readdirSync(sourceDirectory, { recursive: true }).map((name) =>
-    path.join(sourceDirectory, name),
-  );
+const EAGER_PACKAGES = ['react-native-gesture-handler', '@shopify/react-native-skia'];
+
+function listPackageFiles(packageName) {
+  const directory = path.dirname(require.resolve(`${packageName}/package.json`));
+  return readdirSync(directory, { recursive: true }).map((name) => path.join(directory, name));
 }
 
 /** The Metro settings shared by the release entry and the dev entry. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
-  const blockList = Object.fromEntries(listEagerModulePaths().map((filePath) => [filePath, true]));
+  const blockList = Object.fromEntries(
+    EAGER_PACKAGES.flatMap(listPackageFiles).map((filePath) => [filePath, true]),
+  );
   // Inline requires evaluate each module on first use, which keeps unopened screens out of start-up.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
