@@ -4,9 +4,12 @@ import type { JournalEntry } from '../../types/records';
 import type { SqlConnection } from '../connection';
 import { createRecordTable } from '../recordTable';
 
-/** Takes a JSON array of terms. Unlike LIKE, `instr` has no wildcard characters. */
-const CONTAINS_EVERY_TERM =
-  'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(searchText, value) = 0)';
+/**
+ * Takes the first term, which rejects most rows without the subquery, then a JSON array of all
+ * terms. Unlike LIKE, `instr` has no wildcard characters.
+ */
+const CONTAINS_EVERY_TERM = `instr(searchText, ?) > 0
+  AND NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(searchText, value) = 0)`;
 const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC, id DESC';
 
 export function createJournalEntriesTable(connection: SqlConnection) {
@@ -39,12 +42,12 @@ export function createJournalEntriesTable(connection: SqlConnection) {
 
     /** Newest first. A blank `searchText` matches every entry. */
     listPage(searchText: string, { lastItem, limit }: PageRequest<JournalEntry>) {
-      const termsJson = JSON.stringify(splitSearchTerms(searchText));
+      const terms = splitSearchTerms(searchText);
       const cursorCondition = lastItem ? 'AND (date, createdAt, id) < (?, ?, ?)' : '';
       const cursor = lastItem ? [lastItem.date, lastItem.createdAt, lastItem.id] : [];
       return table.selectMany(
         `WHERE ${CONTAINS_EVERY_TERM} ${cursorCondition} ${NEWEST_FIRST} LIMIT ?`,
-        [termsJson, ...cursor, limit],
+        [terms[0] ?? '', JSON.stringify(terms), ...cursor, limit],
       );
     },
   };
