@@ -1,33 +1,43 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Entrance } from '../components/ui';
 import { useDevice } from '../device/deviceContext';
 import type { TabRoutes } from '../types/routes';
 
-const PRELOADED_TABS: (keyof TabRoutes)[] = [
+const STEPS = [
+  'animation',
   'LearnTab',
   'PracticeTab',
   'JournalTab',
   'ProgressTab',
-];
+  'gestures',
+] as const;
 
 /**
- * Start-up evaluates only Home. This loads the animation library and then the other tabs, one in
- * each idle period, so that the first tap on any of them does not pay for it.
+ * Start-up evaluates only Home. This loads the other tabs and two large libraries, one in each idle
+ * period, so that the first tap that needs one does not pay for it.
  */
 export function IdlePreloader({ onPreloadTab }: { onPreloadTab(name: keyof TabRoutes): void }) {
   const { scheduleIdleTask } = useDevice();
-  const [stepCount, setStepCount] = useState(0);
+  const [stepIndex, setStepIndex] = useState(-1);
 
   useEffect(() => {
-    if (stepCount > PRELOADED_TABS.length) return;
+    if (stepIndex === STEPS.length) return;
     return scheduleIdleTask(() => {
-      const tabName = PRELOADED_TABS[stepCount - 1];
-      if (tabName) onPreloadTab(tabName);
-      setStepCount(stepCount + 1);
+      const nextStep = STEPS[stepIndex + 1];
+      if (nextStep && nextStep !== 'animation' && nextStep !== 'gestures') onPreloadTab(nextStep);
+      setStepIndex(stepIndex + 1);
     });
-  }, [onPreloadTab, scheduleIdleTask, stepCount]);
+  }, [onPreloadTab, scheduleIdleTask, stepIndex]);
 
-  // Reanimated evaluates most of its modules when its first component renders.
-  return stepCount === 1 ? <Entrance /> : null;
+  // Rendering an empty component of a library evaluates its modules.
+  if (STEPS[stepIndex] === 'animation') return <Entrance />;
+  if (STEPS[stepIndex] === 'gestures') return <GestureHandlerRootView style={styles.empty} />;
+  return null;
 }
+
+const styles = StyleSheet.create({
+  empty: { height: 0 },
+});
