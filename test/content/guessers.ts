@@ -35,10 +35,11 @@ export function measureChanceAccuracy(questions) {
 function trainFirstWordScorer(questions) {
   const choices = questions.flat();
   const baseRate = countCorrect(choices) / choices.length;
-  const choicesByFirstWord = Map.groupBy(choices, (choice) => splitWords(choice.text)[0]);
+  const firstWords = choices.map((choice) => splitWords(choice.text)[0]);
 
   return (text) => {
-    const matches = choicesByFirstWord.get(splitWords(text)[0]) ?? [];
+    const [firstWord] = splitWords(text);
+    const matches = choices.filter((_, index) => firstWords[index] === firstWord);
     return (countCorrect(matches) + baseRate) / (matches.length + 1);
   };
 }
