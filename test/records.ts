@@ -1,22 +1,12 @@
 /** Builders of valid records. Each takes only the fields that matter to a test. */
 import { randomUUID } from 'node:crypto';
 
+import { createEmptyLearner } from '../dev/samples/emptyLearner';
+
 const TIMESTAMP = '2027-01-01T12:00:00.000Z';
 
 export function buildProfile(fields = {}) {
-  return {
-    displayName: 'Sam',
-    goal: 'general',
-    reminderEnabled: false,
-    reminderTime: null,
-    onboardedAt: TIMESTAMP,
-    appearance: 'system',
-    hapticsEnabled: true,
-    introduction: '',
-    lastExportAt: null,
-    exportPromptDismissedAt: null,
-    ...fields,
-  };
+  return { ...createEmptyLearner(TIMESTAMP).profile, ...fields };
 }
 
 export function buildLessonProgress(lessonIds) {
@@ -52,21 +42,5 @@ export function buildJournalEntry(fields = {}) {
 }
 
 export function buildLearnerData(fields = {}) {
-  return {
-    profile: buildProfile(),
-    milestones: { longestStreak: 0, highestLevel: 1 },
-    lessonProgress: [],
-    attempts: [],
-    attemptTurns: [],
-    quizResults: [],
-    quizAnswers: [],
-    reviewCards: [],
-    challengeDays: [],
-    journalEntries: [],
-    journalDrafts: [],
-    prepLists: [],
-    xpEvents: [],
-    earnedBadges: [],
-    ...fields,
-  };
+  return { ...createEmptyLearner(TIMESTAMP), ...fields };
 }

@@ -3,42 +3,13 @@ import { sumBy } from '../../src/lib/sums';
 import { calculateLevel } from '../../src/rules/levels';
 import type { LearnerData } from '../../src/types/records';
 import type { LocalDate } from '../../src/types/time';
+import { createEmptyLearner } from './emptyLearner';
 import { addAttempt, addGame, addLesson, addQuiz } from './practiceActivities';
 import { addChallenge, addJournalEntry, addPrepList } from './realWorldActivities';
 import type { SampleDay } from './sampleDay';
 import { SAMPLE_PLANS, type SampleName, type SamplePlan } from './samplePlans';
 import { INTRODUCTION } from './sampleText';
 import { createSeededRandom } from './seededRandom';
-
-function createEmptyLearner(firstDate: LocalDate): LearnerData {
-  return {
-    profile: {
-      displayName: 'Sam',
-      goal: 'general',
-      reminderEnabled: false,
-      reminderTime: null,
-      onboardedAt: `${firstDate}T11:00:00.000Z`,
-      appearance: 'system',
-      hapticsEnabled: true,
-      introduction: INTRODUCTION,
-      lastExportAt: null,
-      exportPromptDismissedAt: null,
-    },
-    milestones: { longestStreak: 0, highestLevel: 1 },
-    lessonProgress: [],
-    attempts: [],
-    attemptTurns: [],
-    quizResults: [],
-    quizAnswers: [],
-    reviewCards: [],
-    challengeDays: [],
-    journalEntries: [],
-    journalDrafts: [],
-    prepLists: [],
-    xpEvents: [],
-    earnedBadges: [],
-  };
-}
 
 function addActivities(day: SampleDay, plan: SamplePlan, activeDayIndex: number): void {
   const activeDayCount = plan.dayCount - plan.restDayIndexes.length;
@@ -75,7 +46,8 @@ export function generateSampleLearner(
 ): LearnerData {
   const plan: SamplePlan = SAMPLE_PLANS[name];
   const firstDate = addDays(today, -plan.dayCount);
-  const data = createEmptyLearner(firstDate);
+  const data = createEmptyLearner(`${firstDate}T11:00:00.000Z`);
+  data.profile.introduction = INTRODUCTION;
   const getRandom = createSeededRandom(seed);
   const createId = () =>
     'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () =>
