@@ -1,3 +1,4 @@
+import type { PageRequest } from '../../types/paging';
 import type { PrepList } from '../../types/records';
 import type { SqlConnection } from '../connection';
 import { createRecordTable } from '../recordTable';
@@ -20,7 +21,16 @@ export function createPrepListsTable(connection: SqlConnection) {
     ...table.bulkOperations,
     saveList: table.upsertOne,
     findById: (id: string) => table.selectOne('WHERE id = ?', [id]),
-    listNewest: (limit: number) => table.selectMany('ORDER BY createdAt DESC, id LIMIT ?', [limit]),
     deleteById: (id: string) => table.deleteMany('WHERE id = ?', [id]),
+
+    /** Newest first. */
+    listPage({ lastItem, limit }: PageRequest<PrepList>) {
+      const cursorCondition = lastItem ? 'WHERE createdAt < ? OR (createdAt = ? AND id > ?) ' : '';
+      const cursor = lastItem ? [lastItem.createdAt, lastItem.createdAt, lastItem.id] : [];
+      return table.selectMany(`${cursorCondition}ORDER BY createdAt DESC, id LIMIT ?`, [
+        ...cursor,
+        limit,
+      ]);
+    },
   };
 }

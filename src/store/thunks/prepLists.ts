@@ -4,13 +4,14 @@ import {
   type TopicStar,
 } from '../../rules/prepLists';
 import type { Setting } from '../../types/enums';
+import type { PageRequest } from '../../types/paging';
 import type { PrepList } from '../../types/records';
 import { commitAction } from '../commitAction';
 import type { Thunk } from '../createStore';
 
-export function loadPrepLists(limit: number): Thunk<PrepList[]> {
+export function loadPrepLists(request: PageRequest<PrepList>): Thunk<PrepList[]> {
   return (_dispatch, _getState, { repository }) =>
-    repository.runQuery((tables) => tables.prepLists.listNewest(limit));
+    repository.runQuery((tables) => tables.prepLists.listPage(request));
 }
 
 export function loadPrepList(id: string): Thunk<PrepList | null> {

@@ -33,7 +33,7 @@ export const PrepListRow = memo(function PrepListRow({
   }
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Row gap="none" style={styles.summary}>
         <View style={layoutStyles.fill}>
           <ListItem
@@ -77,6 +77,5 @@ export const PrepListRow = memo(function PrepListRow({
 });
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.md, marginBottom: spacing.smd },
   summary: { marginRight: -spacing.sm },
 });

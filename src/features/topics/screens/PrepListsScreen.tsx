@@ -1,60 +1,43 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 
-import { Button, EmptyView, QueryFallback, ScreenLayout } from '../../../components/ui';
+import { PagedList } from '../../../components/list';
+import { Button, EmptyView, ScreenLayout } from '../../../components/ui';
 import { loadPrepLists } from '../../../store/thunks/prepLists';
-import { useStoredQuery } from '../../../store/useStoredQuery';
-import { spacing } from '../../../theme';
+import { usePagedQuery } from '../../../store/usePagedQuery';
 import type { RootScreenProps } from '../../../types/routes';
 import { PrepListRow, type PrepListAction } from '../components/PrepListRow';
 import { DeleteListSheet, RenameListSheet } from '../components/PrepListSheets';
 
-const PAGE_SIZE = 20;
-
 export function PrepListsScreen({ navigation }: RootScreenProps<'PrepLists'>) {
-  const [limit, setLimit] = useState(PAGE_SIZE);
   const [action, setAction] = useState<PrepListAction | null>(null);
-  const query = useStoredQuery(useCallback(() => loadPrepLists(limit), [limit]));
-  const prepLists = query.data;
-  const hasLists = prepLists !== undefined && prepLists.length > 0;
+  const query = usePagedQuery(loadPrepLists);
+  const hasLists = Boolean(query.data?.length);
 
   // `pop` returns to a generator that is already in the stack, with its stars.
   const openGenerator = () => navigation.navigate('Topics', undefined, { pop: true });
   const closeSheet = () => setAction(null);
-
-  function loadNextPage() {
-    if (prepLists?.length === limit) setLimit(limit + PAGE_SIZE);
-  }
 
   return (
     <>
       <ScreenLayout
         title="Prep lists"
         exitButton="back"
-        isScrollable={!hasLists}
+        isScrollable={false}
         footer={hasLists && <Button icon="add" label="New prep list" onPress={openGenerator} />}
       >
-        {prepLists === undefined && <QueryFallback query={query} />}
-        {prepLists?.length === 0 && (
-          <EmptyView
-            icon="bookmarks"
-            title="No prep lists yet"
-            message="Star a few topics before an event, and they become a pocket card to take with you."
-            action={{ label: 'Find topics', onPress: openGenerator }}
-          />
-        )}
-        {hasLists && (
-          <FlashList
-            data={prepLists}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <PrepListRow prepList={item} onSelectAction={setAction} />}
-            onEndReached={loadNextPage}
-            // The default would keep a newly saved list hidden above the first visible row.
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.list}
-          />
-        )}
+        <PagedList
+          query={query}
+          getKey={({ id }) => id}
+          renderItem={({ item }) => <PrepListRow prepList={item} onSelectAction={setAction} />}
+          emptyView={
+            <EmptyView
+              icon="bookmarks"
+              title="No prep lists yet"
+              message="Star a few topics before an event, and they become a pocket card to take with you."
+              action={{ label: 'Find topics', onPress: openGenerator }}
+            />
+          }
+        />
       </ScreenLayout>
       {action?.kind === 'rename' && (
         <RenameListSheet prepList={action.prepList} onClose={closeSheet} />
@@ -65,7 +48,3 @@ export function PrepListsScreen({ navigation }: RootScreenProps<'PrepLists'>) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingTop: spacing.md },
-});
